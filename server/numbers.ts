@@ -1,0 +1,40 @@
+export const clamp = (value: number, low = 0, high = 1): number => Math.min(high, Math.max(low, value));
+
+/** 0 at `from`, 1 at `to` and straight between them. `to` may be the smaller. */
+export const ramp = (value: number, from: number, to: number): number => clamp((value - from) / (to - from));
+
+export const sigmoid = (value: number): number => 1 / (1 + Math.exp(-value));
+
+export const degrees = (radians: number): number => (radians * 180) / Math.PI;
+
+export function sum(values: ArrayLike<number>): number {
+  let total = 0;
+  for (let i = 0; i < values.length; i++) total += values[i];
+  return total;
+}
+
+export function dot(a: ArrayLike<number>, b: ArrayLike<number>): number {
+  let total = 0;
+  for (let i = 0; i < a.length; i++) total += a[i] * b[i];
+  return total;
+}
+
+/** 0 for no values. */
+export const mean = (values: ArrayLike<number>): number => values.length && sum(values) / values.length;
+
+/** The value that `share` (0–1) of the values lie below. 0 for no values. */
+export function quantile(values: ArrayLike<number>, share: number): number {
+  if (values.length === 0) return 0;
+  const sorted = Float64Array.from(values).sort();
+  const place = share * (sorted.length - 1);
+  const below = Math.floor(place);
+  return sorted[below] + (sorted[Math.ceil(place)] - sorted[below]) * (place - below);
+}
+
+export const median = (values: ArrayLike<number>): number => quantile(values, 0.5);
+
+/** The first item with the highest value. */
+export function maxBy<T>(items: readonly T[], value: (item: T) => number): T | undefined {
+  const values = items.map(value);
+  return items[values.indexOf(Math.max(...values))];
+}
