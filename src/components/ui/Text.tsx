@@ -1,0 +1,57 @@
+import { Children } from 'react';
+import { Text as NativeText, Platform, type TextProps as NativeTextProps } from 'react-native';
+
+import { useLocale } from '@/i18n';
+import { isolateRanks, scriptOf } from '@/i18n/script';
+import { textStyle, useTheme, type FontWeight, type TextVariant } from '@/theme';
+
+export type Tone = 'text' | 'textSecondary' | 'accentText' | 'onAccent' | 'danger' | 'success';
+
+interface TextProps extends NativeTextProps {
+  variant?: TextVariant;
+  weight?: FontWeight;
+  tone?: Tone;
+  /** A theme colour that is not a tone, such as a tint's. */
+  color?: string;
+  centered?: boolean;
+}
+
+/** WCAG asks for 200%. Beyond that, single words no longer fit across a phone. */
+export const MAX_TEXT_SCALE = 2;
+
+export function Text({
+  variant = 'body',
+  weight,
+  tone = 'text',
+  color,
+  centered,
+  style,
+  children,
+  ...props
+}: TextProps) {
+  const { colors } = useTheme();
+  const { isRtl } = useLocale();
+  const parts = Children.toArray(children);
+  const script = scriptOf(parts.filter((part) => typeof part === 'string').join(''));
+  const isArabic = script === 'arabic';
+  // Phones read "left" as the layout's start; browsers take it literally.
+  const start = isRtl && Platform.OS === 'web' ? 'right' : 'left';
+
+  return (
+    <NativeText
+      maxFontSizeMultiplier={MAX_TEXT_SCALE}
+      {...props}
+      style={[
+        textStyle(variant, script, weight),
+        {
+          color: color ?? colors[tone],
+          textAlign: centered ? 'center' : start,
+          writingDirection: isArabic ? 'rtl' : 'ltr',
+        },
+        style,
+      ]}
+    >
+      {isArabic ? parts.map((part) => (typeof part === 'string' ? isolateRanks(part) : part)) : children}
+    </NativeText>
+  );
+}
