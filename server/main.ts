@@ -1,0 +1,35 @@
+import { REQUEST_TIMEOUT_MS } from '@winnow/contract';
+import closeWithGrace from 'close-with-grace';
+import { pino } from 'pino';
+
+import { compare } from './compare';
+import { createApp } from './http/app';
+import { startEnhancers, startJudges } from './pool';
+import { readSettings } from './settings';
+
+/** Only Premium enhances, and one photo of a set at that. */
+const JUDGES_PER_ENHANCER = 8;
+
+const { settings, problems } = readSettings(process.env);
+if (!settings) {
+  console.error(problems.join('\n'));
+  process.exit(1);
+}
+
+const log = pino({ level: settings.logLevel, redact: ['req'] });
+const onLost = (err: Error) => log.error({ err }, 'worker lost');
+
+const [judges, enhancers] = await Promise.all([
+  startJudges({ count: settings.workers, onLost }),
+  startEnhancers({ count: Math.ceil(settings.workers / JUDGES_PER_ENHANCER), onLost }),
+]);
+const app = await createApp({ engine: { compare, judges, enhancers }, settings, log });
+
+closeWithGrace({ delay: REQUEST_TIMEOUT_MS, logger: log }, async ({ err, signal }) => {
+  if (err) log.fatal(err);
+  else log.info({ signal }, 'draining');
+  await app.close();
+  await Promise.all([judges.close(), enhancers.close()]);
+});
+
+await app.listen({ port: settings.port, host: settings.host });

@@ -1,0 +1,3 @@
+import './outlastSignals';
+
+export { measurePhoto as default } from '../vision/measure';
