@@ -1,0 +1,39 @@
+import { compareReplySchema, type CompareReply, type PhotoHint, type Purpose } from '@winnow/contract';
+
+import type { Files } from '@/services/types';
+
+import { client } from './client';
+import { ApiError } from './errors';
+
+interface CompareRequest {
+  photos: { uri: string; hint: PhotoHint }[];
+  purpose: Purpose;
+  language: string;
+  signal: AbortSignal;
+  /** Called once the photos have left the phone. */
+  onSent(): void;
+}
+
+async function post(files: Files, { photos, purpose, language, signal, onSent }: CompareRequest) {
+  const form = new FormData();
+  form.append('purpose', purpose);
+  form.append('language', language);
+  form.append('hints', JSON.stringify(photos.map(({ hint }) => hint)));
+  for (const { uri } of photos) await files.attach(form, 'photos', uri);
+
+  const { data } = await client.post<unknown>('/compare', form, {
+    signal,
+    onUploadProgress: ({ progress }) => {
+      if (progress === 1) onSent();
+    },
+  });
+  return compareReplySchema(photos.length).safeParse(data);
+}
+
+/** Asks the server to rank the photos. A malformed reply gets one more try. */
+export async function requestComparison(files: Files, request: CompareRequest): Promise<CompareReply> {
+  const first = await post(files, request);
+  const reply = first.success ? first : await post(files, request);
+  if (!reply.success) throw new ApiError('malformed', reply.error);
+  return reply.data;
+}

@@ -1,0 +1,51 @@
+import { useEffect, useState } from 'react';
+import { AppState } from 'react-native';
+
+import type { Services } from '@/services/types';
+import { readClock, startClock } from '@/store/clockStore';
+import { recheckLicense, useEntitlementStore } from '@/store/entitlementStore';
+import { loadHistory, tidyHistory } from '@/store/historyStore';
+import { useSettingsStore } from '@/store/settingsStore';
+import { useUsageStore } from '@/store/usageStore';
+import { logFailure } from '@/utils/logFailure';
+
+/** A phone keeps an app in memory for days, so a return to the foreground counts as a launch. */
+function catchUp(services: Services) {
+  readClock();
+  recheckLicense(services).catch(logFailure('The licence check'));
+}
+
+async function launch(services: Services) {
+  await Promise.all([
+    useSettingsStore.persist.rehydrate(),
+    useUsageStore.persist.rehydrate(),
+    useEntitlementStore.persist.rehydrate(),
+    loadHistory().catch(logFailure('Listing the history')),
+    services.files.sweep().catch(logFailure('Deleting temporary files')),
+  ]);
+  catchUp(services);
+  void tidyHistory(services.files);
+}
+
+/** Reads what is stored and starts the upkeep. True once the first screen can be drawn. */
+export function useLaunch(services: Services): boolean {
+  const [isReady, setIsReady] = useState(false);
+
+  useEffect(() => {
+    void launch(services).then(() => setIsReady(true));
+  }, [services]);
+
+  useEffect(() => {
+    if (!isReady) return undefined;
+    const stopClock = startClock();
+    const foreground = AppState.addEventListener('change', (state) => {
+      if (state === 'active') catchUp(services);
+    });
+    return () => {
+      stopClock();
+      foreground.remove();
+    };
+  }, [isReady, services]);
+
+  return isReady;
+}

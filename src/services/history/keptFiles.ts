@@ -1,0 +1,52 @@
+import type { Comparison } from '@/types';
+import { logFailure } from '@/utils/logFailure';
+
+import type { Files } from '../types';
+import { ORIGINALS, THUMBNAILS } from './paths';
+import { listRecords, readRecord, type RecordKey } from './records';
+
+/** Room for about a hundred 12-megapixel photos. */
+const ORIGINALS_CAP_BYTES = 400 * 1024 * 1024;
+
+async function removeOrphans(files: Files, keys: RecordKey[]) {
+  const ids = new Set(keys.map(({ id }) => id));
+  for (const folder of [THUMBNAILS, ORIGINALS]) {
+    for (const id of await files.list(folder)) {
+      if (!ids.has(id)) await files.remove(`${folder}/${id}`);
+    }
+  }
+}
+
+/** Winners and the user's own picks, newest first, and then the losers. */
+function copiesByWorth(newestFirst: Comparison[]): string[] {
+  const chosenIds = new Set(newestFirst.flatMap((one) => [one.winnerPhotoId, one.myPickPhotoId]));
+  const copies = newestFirst.flatMap(({ photos }) => photos).filter(({ assetId }) => assetId === null);
+  const chosen = copies.filter(({ id }) => chosenIds.has(id));
+  const losers = copies.filter(({ id }) => !chosenIds.has(id));
+  // The latest set stays whole even among old winners: the user is looking at it.
+  const latest = copies.filter(({ comparisonId }) => comparisonId === newestFirst[0].id);
+  return [...new Set([...latest, ...chosen, ...losers])].map(({ assetUri }) => assetUri);
+}
+
+async function capOriginals(files: Files, keys: RecordKey[]) {
+  const withCopies = new Set(await files.list(ORIGINALS));
+  const records = await Promise.all(
+    keys
+      .filter(({ id }) => withCopies.has(id))
+      .map((key) => readRecord(key).catch(logFailure('Reading a comparison'))),
+  );
+  let bytes = 0;
+  for (const path of copiesByWorth(records.filter((record) => record !== undefined))) {
+    const file = await files.locate(path);
+    if (!file) continue;
+    bytes += file.bytes;
+    if (bytes > ORIGINALS_CAP_BYTES) await files.remove(path);
+  }
+}
+
+/** Deletes the files that no record names, and the copies of originals that pass the cap. */
+export async function tidyKeptFiles(files: Files): Promise<void> {
+  const keys = await listRecords();
+  await removeOrphans(files, keys);
+  await capOriginals(files, keys);
+}

@@ -1,0 +1,31 @@
+import { create } from 'zustand';
+
+import { localDate } from '@/services/quota';
+
+interface Clock {
+  now: number;
+  today: string;
+}
+
+const MINUTE_MS = 60_000;
+
+const present = (): Clock => ({ now: Date.now(), today: localDate(new Date()) });
+
+/** The time as screens see it, so that the quota and Premium change while the app is open. */
+export const useClockStore = create<Clock>(present);
+
+/** Reads the time, and brings the screens up to it. */
+export function readClock(): Clock {
+  useClockStore.setState(present());
+  return useClockStore.getState();
+}
+
+/** Ticks on each whole minute, which meets midnight in any time zone. Returns the way to stop. */
+export function startClock(): () => void {
+  let timer: ReturnType<typeof setTimeout>;
+  function tick() {
+    timer = setTimeout(tick, MINUTE_MS - (readClock().now % MINUTE_MS));
+  }
+  tick();
+  return () => clearTimeout(timer);
+}

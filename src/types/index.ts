@@ -1,0 +1,4 @@
+export * from './comparison';
+export * from './photo';
+export * from './plan';
+export * from './settings';
