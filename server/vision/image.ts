@@ -7,20 +7,29 @@ import type { Size } from '../geometry';
 sharp.concurrency(1);
 sharp.cache(false);
 
-/** An upright sRGB photo, row by row. */
-export interface Image extends Size {
-  /** Three bytes a pixel. */
+export interface Pixels extends Size {
+  /** sRGB, three bytes a pixel, row by row. */
   rgb: Uint8Array;
+}
+
+/** An upright photo. */
+export interface Image extends Pixels {
   /** One byte a pixel, Rec. 601. */
   luma: Uint8Array;
 }
 
-export async function decodePhoto(jpeg: Uint8Array): Promise<Image> {
-  const { data: rgb, info } = await sharp(jpeg, { autoOrient: true })
-    .resize(COPY_SIDE, COPY_SIDE, { fit: 'inside', withoutEnlargement: true })
+/** A failure carries a `code`, the one thing of an error that crosses from a worker to the server. */
+export async function decodePhoto(jpeg: Uint8Array, maxSide = COPY_SIDE): Promise<Image> {
+  const { data: rgb, info } = await sharp(jpeg, { autoOrient: true, failOn: 'error' })
+    .resize(maxSide, maxSide, { fit: 'inside', withoutEnlargement: true })
     .toColourspace('srgb')
     .raw()
-    .toBuffer({ resolveWithObject: true });
+    .toBuffer({ resolveWithObject: true })
+    .catch((cause: unknown) => {
+      throw Object.assign(new Error('The photo could not be decoded.', { cause }), {
+        code: 'unreadable_photo',
+      });
+    });
   const luma = new Uint8Array(info.width * info.height);
   for (let i = 0; i < luma.length; i++) {
     luma[i] = (77 * rgb[3 * i] + 150 * rgb[3 * i + 1] + 29 * rgb[3 * i + 2] + 128) >> 8;

@@ -1,0 +1,26 @@
+import type { ContentType, PhotoHint } from '@winnow/contract';
+
+import type { Box } from '../geometry';
+import type { Measurements } from '../vision/measure';
+import type { Cause } from './causes';
+import type { Cast } from './people';
+
+/** One photo, with what the whole set tells about it. */
+export interface Shot extends Measurements {
+  hint: PhotoHint;
+  cast: Cast;
+  contentType: ContentType;
+}
+
+/** One thing that holds a photo back. A sub-score is 100 less the points of its findings. */
+export interface Finding {
+  cause: Cause;
+  points: number;
+  /** Where it shows. */
+  box?: Box;
+  /** Whose it is, by their number across the set. */
+  person?: number;
+}
+
+/** Looks at one photo. `set` holds every photo of the request, this one too. */
+export type Check = (shot: Shot, set: Shot[]) => Finding[];

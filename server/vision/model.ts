@@ -1,0 +1,33 @@
+import { readFile } from 'node:fs/promises';
+
+import { openSession, Tensor } from '../models/runtime';
+import { builtFileName, type ModelSpec } from '../models/spec';
+import type { Pixels } from './image';
+
+const BUILT_MODELS = new URL('../models/built/', import.meta.url);
+
+interface Model<Output extends string> {
+  run(pixels: Pixels): Promise<Record<Output, Float32Array>>;
+}
+
+/** Opens a built model and runs it once, so that the first photo is as quick as the rest. */
+export async function loadModel<Output extends string>(spec: ModelSpec<Output>): Promise<Model<Output>> {
+  const variants = await Promise.all(
+    spec.sizes.map(async (size) => ({
+      ...size,
+      session: await openSession(await readFile(new URL(builtFileName(spec, size), BUILT_MODELS))),
+    })),
+  );
+
+  async function run({ width, height, rgb }: Pixels) {
+    const variant = variants.find((one) => spec.anySize || (one.width === width && one.height === height));
+    if (!variant) throw new Error(`${spec.name} is not built for ${width}×${height}.`);
+    const results = await variant.session.run({ pixels: new Tensor('uint8', rgb, [1, height, width, 3]) });
+    const outputs = Object.entries(results).map(([name, { data }]) => [name, data]);
+    return Object.fromEntries(outputs) as Record<Output, Float32Array>;
+  }
+
+  for (const { width, height } of variants)
+    await run({ width, height, rgb: new Uint8Array(width * height * 3) });
+  return { run };
+}
