@@ -1,0 +1,17 @@
+import type { Image } from '../image';
+import type { DetectedObject } from '../scene';
+import { describeFace } from './describe';
+import type { Face } from './face';
+import { locateFaces } from './locate';
+
+export type { Face, Tone } from './face';
+
+/** The photo's faces, largest first. Small ones are found only where `objects` has a person. */
+export async function measureFaces(image: Image, objects: DetectedObject[]): Promise<Face[]> {
+  const people = objects.filter(({ kind }) => kind === 'person').map(({ box }) => box);
+  const faces: Face[] = [];
+  for (const { head, confidence } of await locateFaces(image, people)) {
+    faces.push(await describeFace(image, head, confidence));
+  }
+  return faces.sort((a, b) => b.box.width - a.box.width);
+}

@@ -1,0 +1,24 @@
+import { mean, median, quantile, ramp } from '../../numbers';
+import type { Image } from '../image';
+import type { FaceLight } from './face';
+import type { Head } from './head';
+import { lumaOf, patchAt, visibleSides } from './patches';
+import { middle } from './vector';
+
+export function whitesOfEyes(image: Image, head: Head): number {
+  const eyes = visibleSides(head).map((side) => head.seen.sides[side]);
+  const patches = eyes.map((eye) =>
+    patchAt(image, head, middle([eye.upperLid, eye.lowerLid, eye.innerCorner, eye.outerCorner]), 0.36, 0.05),
+  );
+  return Math.max(...patches.map((patch) => quantile(lumaOf(image, patch), 0.9)));
+}
+
+export function measureLight(image: Image, head: Head, skin: number[][]): FaceLight {
+  const levels = skin.map((patch) => median(lumaOf(image, patch)));
+  const all = lumaOf(image, skin.flat());
+  return {
+    underlit: ramp(Math.max(whitesOfEyes(image, head), quantile(all, 0.9)), 110, 40),
+    blown: mean(all.map((level) => Number(level >= 245))),
+    uneven: 1 - (1 + quantile(levels, 0)) / (1 + quantile(levels, 1)),
+  };
+}
