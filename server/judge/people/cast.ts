@@ -7,6 +7,10 @@ export interface Subject {
   person: number;
   face: Face;
   eyes: EyeState;
+  /** How far the lids are down, 0–1, by all the evidence. From 0.5 the eyes count as closed. */
+  blink: number;
+  /** This person's face in each photo that has it, this one too. */
+  frames: Face[];
 }
 
 /** Who is in one photo. */
@@ -15,4 +19,6 @@ export interface Cast {
   subjects: Subject[];
   /** Passers-by. Faces on posters and statues are in neither list. */
   bystanders: Face[];
+  /** The numbers of those whom other takes of this photo show, and this one does not. */
+  missing: number[];
 }
