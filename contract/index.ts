@@ -1,4 +1,5 @@
 export * from './box';
+export * from './curves';
 export * from './enums';
 export * from './errors';
 export * from './hints';

@@ -24,3 +24,6 @@ export interface Finding {
 
 /** Looks at one photo. `set` holds every photo of the request, this one too. */
 export type Check = (shot: Shot, set: Shot[]) => Finding[];
+
+export const showsPeople = ({ contentType }: { contentType: ContentType }): boolean =>
+  contentType === 'single' || contentType === 'group';

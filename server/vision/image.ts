@@ -20,7 +20,7 @@ export interface Image extends Pixels {
 
 /** A failure carries a `code`, the one thing of an error that crosses from a worker to the server. */
 export async function decodePhoto(jpeg: Uint8Array, maxSide = COPY_SIDE): Promise<Image> {
-  const { data: rgb, info } = await sharp(jpeg, { autoOrient: true, failOn: 'error' })
+  const { data: rgb, info } = await sharp(jpeg, { autoOrient: true, failOn: 'truncated' })
     .resize(maxSide, maxSide, { fit: 'inside', withoutEnlargement: true })
     .toColourspace('srgb')
     .raw()

@@ -1,0 +1,34 @@
+import type { FlawPlace, Subject, UnitBox } from '@winnow/contract';
+
+import { intersection, type Box, type Size } from '../geometry';
+import type { Judgement } from '../judge';
+import { CAUSES } from '../judge/causes';
+import { showsPeople } from '../judge/shot';
+import { maySay, sayableFindings } from './sayable';
+
+function toUnitBox(box: Box, { width, height }: Size): UnitBox {
+  const inside = intersection(box, { x: 0, y: 0, width, height });
+  const share = (part: number, whole: number) => Math.floor((10_000 * part) / whole) / 10_000;
+  return {
+    x: share(inside.x, width),
+    y: share(inside.y, height),
+    width: share(inside.width, width),
+    height: share(inside.height, height),
+  };
+}
+
+/** Where the people and the flaws are, for the app to show. */
+export function evidenceOf(photo: Judgement): { subjects: Subject[]; flawPlaces: FlawPlace[] } {
+  const { shot } = photo;
+  return {
+    subjects: (showsPeople(shot) ? shot.cast.subjects : []).map(({ person, face, eyes }) => ({
+      person,
+      box: toUnitBox(face.box, shot),
+      eyes: eyes === 'closed' && !maySay(photo, 'eyes_closed') ? 'unknown' : eyes,
+    })),
+    flawPlaces: sayableFindings(photo).flatMap(({ cause, box, person }) => {
+      const { flaw } = CAUSES[cause];
+      return flaw && box ? [{ flaw, box: toUnitBox(box, shot), ...(person && { person }) }] : [];
+    }),
+  };
+}
