@@ -1,5 +1,4 @@
 import { useEffect, useState } from 'react';
-import { AppState } from 'react-native';
 
 import type { Services } from '@/services/types';
 import { readClock, startClock } from '@/store/clockStore';
@@ -8,6 +7,7 @@ import { loadHistory, tidyHistory } from '@/store/historyStore';
 import { useSettingsStore } from '@/store/settingsStore';
 import { useUsageStore } from '@/store/usageStore';
 import { logFailure } from '@/utils/logFailure';
+import { onForeground } from '@/utils/onForeground';
 
 /** A phone keeps an app in memory for days, so a return to the foreground counts as a launch. */
 function catchUp(services: Services) {
@@ -38,12 +38,10 @@ export function useLaunch(services: Services): boolean {
   useEffect(() => {
     if (!isReady) return undefined;
     const stopClock = startClock();
-    const foreground = AppState.addEventListener('change', (state) => {
-      if (state === 'active') catchUp(services);
-    });
+    const stopWatching = onForeground(() => catchUp(services));
     return () => {
       stopClock();
-      foreground.remove();
+      stopWatching();
     };
   }, [isReady, services]);
 

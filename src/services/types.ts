@@ -1,6 +1,9 @@
+import type { UnitBox } from '@winnow/contract';
 import type { ComponentType } from 'react';
 
 import type { DetectedFace, EntitlementStatus, ImageFile, Original, PickedPhoto, Size } from '@/types';
+
+import type { Gpu } from './enhance/gpu';
 
 export type GalleryAccess = 'granted' | 'limited' | 'denied';
 
@@ -41,6 +44,8 @@ export interface CopySpec {
   side: number;
   /** JPEG quality, from 0 to 1. */
   quality: number;
+  /** The part of the photo to copy, if not all of it. */
+  region?: UnitBox;
 }
 
 /** An upright photo in memory. */
@@ -99,6 +104,7 @@ export interface DeviceServices {
   gallery: Gallery;
   files: Files;
   imaging: Imaging;
+  gpu: Gpu;
   secrets: Secrets;
   faces: FaceCheck;
   sharing: Sharing;

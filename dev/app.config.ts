@@ -1,0 +1,16 @@
+// Expo compiles only this file by itself, and not the TypeScript that it imports.
+import 'tsx/cjs';
+
+import type { ConfigContext, ExpoConfig } from 'expo/config';
+
+import { winnowConfig } from '../app.config';
+
+export default function developmentConfig({ projectRoot }: ConfigContext): ExpoConfig {
+  return {
+    ...winnowConfig(projectRoot),
+    platforms: ['ios', 'android', 'web'],
+    web: { output: 'single', favicon: '../assets/favicon.png' },
+    // The routes belong to the root project.
+    experiments: { typedRoutes: false },
+  };
+}

@@ -1,0 +1,38 @@
+import { createStore, get, set } from 'idb-keyval';
+
+import type { DeviceServices } from '@/services/types';
+import { fileExtension } from '@/utils/fileExtension';
+
+import { useIsPanelOpen } from '../panel/useIsPanelOpen';
+import { files } from './files';
+import { gallery } from './gallery';
+import { browserGpu } from './gpu';
+import { imaging } from './imaging';
+
+const secrets = createStore('winnow-secrets', 'secrets');
+
+async function download(href: string, mimeType: string) {
+  Object.assign(document.createElement('a'), { href, download: `winnow.${fileExtension(mimeType)}` }).click();
+}
+
+export const browserServices: DeviceServices = {
+  gallery,
+  files,
+  imaging,
+  gpu: browserGpu,
+  secrets: {
+    get: async (name) => (await get<string>(name, secrets)) ?? null,
+    set: (name, value) => set(name, value, secrets),
+  },
+  faces: { detect: async () => ({ status: 'unavailable' }) },
+  sharing: {
+    share: download,
+    shareAndDiscard: (uri) => download(uri, 'image/jpeg').finally(() => files.discard(uri)),
+  },
+  system: {
+    async setDirection(direction) {
+      document.documentElement.dir = direction;
+    },
+    openSettings: async () => useIsPanelOpen.setState(true),
+  },
+};

@@ -1,0 +1,20 @@
+body {
+  color-scheme: light dark;
+  background: light-dark(#ebebe8, #101010);
+}
+
+/* A window wider than any phone shows the app as a column. */
+.phone {
+  display: flex;
+  flex-direction: column;
+  width: 100%;
+  margin-inline: auto;
+  overflow: hidden;
+}
+
+@media (min-width: 520px) {
+  .phone {
+    width: 412px;
+    box-shadow: 0 0 48px rgb(0 0 0 / 14%);
+  }
+}
