@@ -3,7 +3,7 @@ import { EXPRESSION } from '../../models/specs/faces';
 import type { Image } from '../image';
 import { loadModel } from '../model';
 import { cutWindow } from '../window';
-import { brighten } from './exposure';
+import { brighten } from '../brighten';
 import type { Expression } from './face';
 import type { Head } from './head';
 

@@ -4,7 +4,7 @@ import { sigmoid } from '../../numbers';
 import type { Pixels } from '../image';
 import { loadModel } from '../model';
 import { cutWindow, toPhoto, type Window } from '../window';
-import { brighten } from './exposure';
+import { brighten } from '../brighten';
 
 const model = await loadModel(FACE_FINDER);
 

@@ -18,6 +18,8 @@ export function measureLight(image: Image, head: Head, skin: number[][]): FaceLi
   const all = lumaOf(image, skin.flat());
   return {
     underlit: ramp(Math.max(whitesOfEyes(image, head), quantile(all, 0.9)), 110, 40),
+    whites: whitesOfEyes(image, head),
+    highlight: quantile(all, 0.9),
     blown: mean(all.map((level) => Number(level >= 245))),
     uneven: 1 - (1 + quantile(levels, 0)) / (1 + quantile(levels, 1)),
   };

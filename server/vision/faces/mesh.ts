@@ -2,7 +2,7 @@ import { FACE_MESH } from '../../models/specs/faces';
 import type { Pixels } from '../image';
 import { loadModel } from '../model';
 import { cutWindow, toPhoto, type Window } from '../window';
-import { brighten } from './exposure';
+import { brighten } from '../brighten';
 import { mapPlaces, MIDLINE, SIDES, type Landmarks } from './landmarks';
 
 const model = await loadModel(FACE_MESH);

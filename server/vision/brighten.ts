@@ -1,13 +1,21 @@
-import type { Pixels } from '../image';
+import type { Pixels } from './image';
 
 /** The brightest 2% of an ordinary, well exposed face or scene reach about this level. */
-const BRIGHT_LEVEL = 210;
+const BRIGHT_LEVEL = 220;
 const BRIGHT_SHARE = 0.02;
 /** More gain than this shows only noise. */
 const MAX_GAIN = 8;
 
+/** A copy with every level multiplied by `gain`. */
+export function amplify({ width, height, rgb }: Pixels, gain: number): Pixels {
+  const curve = Uint8ClampedArray.from({ length: 256 }, (_, level) => level * gain);
+  const amplified = new Uint8Array(rgb.length);
+  for (let i = 0; i < rgb.length; i++) amplified[i] = curve[rgb[i]];
+  return { width, height, rgb: amplified };
+}
+
 /**
- * Brightens a cut-out, in place, so that the models see a dark face as they would in good light.
+ * Evens out exposure, so that a model sees a dark picture as it would in good light.
  * `margin` is the share of each side that is left out of the metering.
  */
 export function brighten(pixels: Pixels, margin = 0): Pixels {
@@ -21,12 +29,8 @@ export function brighten(pixels: Pixels, margin = 0): Pixels {
     }
   }
   let level = 255;
-  for (let above = counts[level]; level > 1 && above < metered * BRIGHT_SHARE; above += counts[level])
+  for (let above = counts[level]; level > 1 && above < metered * BRIGHT_SHARE; above += counts[level]) {
     level--;
-  if (level >= BRIGHT_LEVEL) return pixels;
-
-  const gain = Math.min(MAX_GAIN, BRIGHT_LEVEL / level);
-  const curve = Uint8ClampedArray.from({ length: 256 }, (_, value) => value * gain);
-  for (let i = 0; i < rgb.length; i++) rgb[i] = curve[rgb[i]];
-  return pixels;
+  }
+  return level >= BRIGHT_LEVEL ? pixels : amplify(pixels, Math.min(MAX_GAIN, BRIGHT_LEVEL / level));
 }
