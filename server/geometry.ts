@@ -59,3 +59,18 @@ export function suppressOverlaps<T extends { box: Box; confidence: number }>(
   }
   return kept;
 }
+
+/** The smallest box that holds the points. */
+export function boundsOf(points: Point[]): Box {
+  const xs = points.map(({ x }) => x);
+  const ys = points.map(({ y }) => y);
+  const x = Math.min(...xs);
+  const y = Math.min(...ys);
+  return { x, y, width: Math.max(...xs) - x, height: Math.max(...ys) - y };
+}
+
+/** Top left and bottom right. */
+export const corners = ({ x, y, width, height }: Box): Point[] => [
+  { x, y },
+  { x: x + width, y: y + height },
+];

@@ -26,6 +26,8 @@ export interface ModelSpec<Name extends string = string> {
   sizes: Size[];
   /** Set where the outputs come from convolutions alone. The one file then also takes other sizes. */
   anySize?: boolean;
+  /** Nodes to feed from an earlier node, which cuts out steps that only fix the input size. */
+  shortcuts?: Partial<Record<string, string>>;
   outputs: Record<Name, Output>;
   /** The TensorFlow.js backend that runs the source graph during conversion, where WebAssembly cannot. */
   tracedOn?: 'cpu';

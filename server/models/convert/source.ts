@@ -84,8 +84,11 @@ export async function loadSource(spec: ModelSpec, { width, height }: Size): Prom
   declared.dim = shape.map((size) => ({ size: String(size) }));
   const dtype = placeholder.attr?.dtype?.type === 'DT_INT32' ? 'int32' : 'float32';
 
-  // A tensor fed to a node is checked against `T`, which for a comparison is the type of its inputs.
-  for (const { op, attr } of modelTopology.node) if (/Less|Greater|Equal/.test(op)) delete attr?.T;
+  for (const { name, op, attr, input } of modelTopology.node) {
+    // A tensor fed to a node is checked against `T`, which for a comparison is the type of its inputs.
+    if (/Less|Greater|Equal/.test(op)) delete attr?.T;
+    if (input?.length) input[0] = spec.shortcuts?.[name] ?? input[0];
+  }
 
   const weightData = weightsManifest
     .flatMap(({ paths }) => paths)
