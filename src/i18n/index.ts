@@ -1,3 +1,3 @@
-export { showLanguage } from './instance';
+export { showLanguage, useShownLanguage } from './instance';
 export { directionOf, LANGUAGE_NAMES, type Direction } from './languages';
-export { LanguageContext, useLocale } from './useLocale';
+export { useLocale } from './useLocale';

@@ -4,6 +4,7 @@ import 'intl-pluralrules';
 import type { Language } from '@winnow/contract';
 import { createInstance } from 'i18next';
 import { initReactI18next } from 'react-i18next';
+import { create } from 'zustand';
 
 import { CATALOGS } from './catalogs';
 import type english from './locales/en.json';
@@ -26,9 +27,13 @@ void i18n.use(initReactI18next).init({
   interpolation: { escapeValue: false },
 });
 
+/** Undefined until the first catalog is loaded. */
+export const useShownLanguage = create<Language | undefined>(() => undefined);
+
 /** Takes effect before it returns, since nothing is fetched. */
 export function showLanguage(language: Language): void {
   if (i18n.language === language) return;
   i18n.addResourceBundle(language, NAMESPACE, (CATALOGS[language] ?? CATALOGS.en)?.());
   void i18n.changeLanguage(language);
+  useShownLanguage.setState(language);
 }

@@ -6,6 +6,8 @@ declare module 'react-native' {
   interface ViewProps {
     /** react-native-web resolves start and end from this, as phones do from the `direction` style. */
     dir?: Direction;
+    /** Tells a browser which voice to read with, and which forms of Han characters to draw. */
+    lang?: string;
   }
 }
 

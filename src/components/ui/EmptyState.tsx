@@ -1,14 +1,16 @@
 import type { ReactNode } from 'react';
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
-import { radius, space, themedStyles } from '@/theme';
+import { space } from '@/theme';
 
-import { Icon, type IconName } from './Icon';
+import type { IconName } from './Icon';
+import { StateArt } from './StateArt';
 import { Text } from './Text';
 
 interface EmptyStateProps {
   title: string;
   message?: string;
+  /** Goes on the standard illustration. */
   icon?: IconName;
   illustration?: ReactNode;
   /** Buttons that say what to do next. */
@@ -17,17 +19,9 @@ interface EmptyStateProps {
 
 /** Fills the place of content that is not there yet, or could not be had. */
 export function EmptyState({ title, message, icon, illustration, children }: EmptyStateProps) {
-  const styles = useStyles();
   return (
     <View style={styles.state}>
-      <View style={styles.picture}>
-        {illustration}
-        {icon && (
-          <View style={styles.disc}>
-            <Icon name={icon} size={40} tone="accentText" />
-          </View>
-        )}
-      </View>
+      <View style={styles.picture}>{illustration ?? (icon && <StateArt icon={icon} />)}</View>
       <Text role="heading" variant="heading" centered>
         {title}
       </Text>
@@ -41,16 +35,8 @@ export function EmptyState({ title, message, icon, illustration, children }: Emp
   );
 }
 
-const useStyles = themedStyles(({ colors }) => ({
+const styles = StyleSheet.create({
   state: { flexGrow: 1, justifyContent: 'center', gap: space.sm, paddingHorizontal: space.lg },
-  picture: { alignItems: 'center', paddingBottom: space.sm },
-  disc: {
-    width: 88,
-    height: 88,
-    alignItems: 'center',
-    justifyContent: 'center',
-    borderRadius: radius.pill,
-    backgroundColor: colors.accentSoft,
-  },
+  picture: { alignItems: 'center', paddingBottom: space.lg },
   actions: { gap: space.sm, paddingTop: space.lg },
-}));
+});

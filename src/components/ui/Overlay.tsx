@@ -23,7 +23,7 @@ interface OverlayProps {
 /** Dims the app and holds focus. A tap outside, Android's Back, Escape and VoiceOver's scrub close it. */
 export function Overlay({ visible, label, placement, onClose, children }: OverlayProps) {
   const styles = useStyles();
-  const { direction } = useLocale();
+  const { direction, language } = useLocale();
   const insets = useSafeAreaInsets();
   const maxWidth = use(AppWidthContext);
   const isStill = useReducedMotion();
@@ -41,6 +41,7 @@ export function Overlay({ visible, label, placement, onClose, children }: Overla
       <GestureHandlerRootView>
         <DirectedView
           direction={direction}
+          lang={language}
           onAccessibilityEscape={onClose}
           style={[styles.stage, { maxWidth, justifyContent: placement, paddingTop: insets.top + space.xxl }]}
         >

@@ -12,13 +12,14 @@ import { ToastHost } from './toast';
 /** The surface under every screen: it sets the direction, and hosts what floats above them. */
 export function Root({ children }: { children: ReactNode }) {
   const styles = useStyles();
-  const { direction } = useLocale();
+  const { direction, language } = useLocale();
   const [width, setWidth] = useState<number>();
 
   return (
     <AppWidthContext value={width}>
       <DirectedView
         direction={direction}
+        lang={language}
         style={styles.root}
         onLayout={({ nativeEvent }) => setWidth(nativeEvent.layout.width)}
       >

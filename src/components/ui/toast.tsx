@@ -24,6 +24,14 @@ export function toast(message: string, kind: Kind = 'info'): void {
   announce(message);
 }
 
+/** A `catch` handler for an action that the user asked for. */
+export const toastFailure =
+  (message: string) =>
+  (error: unknown): undefined => {
+    console.warn(message, error);
+    toast(message, 'error');
+  };
+
 export function ToastHost() {
   const styles = useStyles();
   const { colors } = useTheme();

@@ -1,0 +1,66 @@
+import { router } from 'expo-router';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import { Button, Card, StateArt, Text } from '@/components/ui';
+import { useColumns } from '@/hooks/useColumns';
+import { useHistory } from '@/hooks/useHistory';
+import { radius, space } from '@/theme';
+
+import { RecentCard } from './RecentCard';
+
+const SHOWN = 3;
+
+export function RecentComparisons() {
+  const { t } = useTranslation();
+  const { ids } = useHistory();
+  const { onLayout, cellWidth } = useColumns({ most: SHOWN, gap: space.sm, holdsText: true });
+
+  if (ids.length === 0) {
+    return (
+      <Card style={styles.empty}>
+        <StateArt icon="time-outline" height={72} />
+        <View style={styles.emptyWords}>
+          <Text role="heading" weight="semibold">
+            {t('history.emptyTitle')}
+          </Text>
+          <Text variant="small" tone="textSecondary">
+            {t('home.empty')}
+          </Text>
+        </View>
+      </Card>
+    );
+  }
+
+  return (
+    <View>
+      <View style={styles.top}>
+        <Text role="heading" variant="subheading">
+          {t('home.recent')}
+        </Text>
+        <Button
+          compact
+          variant="plain"
+          label={t('home.seeAll')}
+          onPress={() => router.navigate('/history')}
+        />
+      </View>
+      <View onLayout={onLayout} style={styles.cards}>
+        {cellWidth > 0 && ids.slice(0, SHOWN).map((id) => <RecentCard key={id} id={id} width={cellWidth} />)}
+      </View>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  empty: { flexDirection: 'row', alignItems: 'center', gap: space.lg, borderRadius: radius.photo },
+  emptyWords: { flex: 1 },
+  top: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    justifyContent: 'space-between',
+    marginTop: -space.sm,
+  },
+  cards: { flexDirection: 'row', flexWrap: 'wrap', gap: space.sm },
+});

@@ -1,0 +1,104 @@
+import { MAX_PHOTOS } from '@winnow/contract';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { ActivityIndicator, View } from 'react-native';
+
+import { announce, Icon, Tappable } from '@/components/ui';
+import { useColumns } from '@/hooks/useColumns';
+import { useSelection } from '@/hooks/useSelection';
+import { radius, space, themedStyles, useTheme } from '@/theme';
+
+import { DraggableCell } from './DraggableCell';
+import { placeOf, slotDuring, type Move } from './gridLayout';
+import { PhotoSheet } from './PhotoSheet';
+import { PhotoTile } from './PhotoTile';
+
+const GAP = space.sm;
+/** Up to this many tiles stand two abreast, so that a small set fills the screen. */
+const FEW_TILES = 4;
+
+export function PhotoGrid({ isPicking, onAdd }: { isPicking: boolean; onAdd: () => void }) {
+  const styles = useStyles();
+  const { t } = useTranslation();
+  const { colors } = useTheme();
+  const { photos, limit, move, remove } = useSelection();
+  const [openId, setOpenId] = useState<string>();
+  const [drag, setDrag] = useState<Move>();
+
+  const tiles = Math.min(photos.length + 1, MAX_PHOTOS);
+  const { onLayout, columns, cellWidth: side } = useColumns({ most: tiles > FEW_TILES ? 3 : 2, gap: GAP });
+  const grid = { columns, side, pitch: side + GAP };
+  const next = placeOf(photos.length, grid);
+
+  function movePhoto(from: number, to: number) {
+    setDrag(undefined);
+    if (from === to) return;
+    move(from, to);
+    announce(t('picker.moved', { number: to + 1, total: photos.length }));
+  }
+
+  function removePhoto(id: string) {
+    setOpenId(undefined);
+    remove(id);
+    announce(t('picker.removed'));
+  }
+
+  return (
+    <View onLayout={onLayout} style={{ height: Math.ceil(tiles / columns) * grid.pitch - GAP }}>
+      {side > 0 &&
+        photos.map(({ id, uri }, index) => {
+          const slot = slotDuring(drag, index);
+          return (
+            <DraggableCell
+              key={id}
+              slot={slot}
+              count={photos.length}
+              grid={grid}
+              onHover={(to) => setDrag({ from: index, to })}
+              onDrop={(to) => movePhoto(index, to)}
+            >
+              <PhotoTile
+                uri={uri}
+                number={slot + 1}
+                total={photos.length}
+                isLocked={slot >= limit}
+                onOpen={() => setOpenId(id)}
+                onRemove={() => removePhoto(id)}
+              />
+            </DraggableCell>
+          );
+        })}
+      {side > 0 && photos.length < MAX_PHOTOS && (
+        <Tappable
+          aria-label={t('picker.add')}
+          aria-busy={isPicking}
+          onPress={onAdd}
+          style={[styles.add, { start: next.along, top: next.down, width: side, height: side }]}
+        >
+          {isPicking ? (
+            <ActivityIndicator aria-hidden color={colors.textSecondary} />
+          ) : (
+            <Icon name="add" size={32} tone="textSecondary" />
+          )}
+        </Tappable>
+      )}
+      <PhotoSheet
+        photos={photos}
+        id={openId}
+        onMove={movePhoto}
+        onRemove={removePhoto}
+        onClose={() => setOpenId(undefined)}
+      />
+    </View>
+  );
+}
+
+const useStyles = themedStyles(({ colors }) => ({
+  add: {
+    position: 'absolute',
+    alignItems: 'center',
+    justifyContent: 'center',
+    borderRadius: radius.tile,
+    backgroundColor: colors.fill,
+  },
+}));
