@@ -1,0 +1,37 @@
+import type { Face } from '../faces';
+import { brighten } from '../brighten';
+import type { Image } from '../image';
+import type { DetectedObject } from '../scene';
+import { measureBackdrop } from './backdrop';
+import type { BodyMeasurements } from './body';
+import { findFigures } from './figures';
+import { findSitters } from './front';
+import { findHands } from './hands';
+import { findSilhouette } from './silhouette';
+import { findSkeletons } from './skeletons';
+import { findSprout } from './sprout';
+
+export type * from './body';
+
+export async function measureBodies(
+  image: Image,
+  faces: Face[],
+  objects: DetectedObject[],
+): Promise<BodyMeasurements> {
+  const people = objects.filter(({ kind }) => kind === 'person');
+  const sitters = findSitters(image, faces, people);
+  if (sitters.length === 0) return { skeletons: [], hands: [], sprouts: [], figures: [], backdrop: null };
+
+  // With its exposure evened out, a dark frame hides neither its bodies nor its background.
+  const photo = brighten(image);
+  const frontFaces = sitters.flatMap(({ face }) => face ?? []);
+  const skeletons = await findSkeletons(photo, sitters);
+  const silhouette = await findSilhouette(photo, sitters);
+  return {
+    skeletons,
+    hands: await findHands(photo, skeletons, frontFaces),
+    sprouts: frontFaces.flatMap(({ box }) => findSprout(photo, box, silhouette) ?? []),
+    figures: await findFigures(photo, sitters, people),
+    backdrop: measureBackdrop(photo, silhouette),
+  };
+}
