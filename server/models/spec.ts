@@ -31,6 +31,8 @@ export interface ModelSpec<Name extends string = string> {
   outputs: Record<Name, Output>;
   /** The TensorFlow.js backend that runs the source graph during conversion, where WebAssembly cannot. */
   tracedOn?: 'cpu';
+  /** Skips the runtime's optimiser, which on a graph of thousands of small steps doubles the load for no gain. */
+  loadsAsBuilt?: boolean;
 }
 
 export const ZERO_TO_ONE: Normalisation = { channels: 'rgb', mean: [0], deviation: [255] };

@@ -15,7 +15,9 @@ export async function loadModel<Output extends string>(spec: ModelSpec<Output>):
   const variants = await Promise.all(
     spec.sizes.map(async (size) => ({
       ...size,
-      session: await openSession(await readFile(new URL(builtFileName(spec, size), BUILT_MODELS))),
+      session: await openSession(await readFile(new URL(builtFileName(spec, size), BUILT_MODELS)), {
+        graphOptimizationLevel: spec.loadsAsBuilt ? 'disabled' : 'all',
+      }),
     })),
   );
 

@@ -1,6 +1,6 @@
 import { isDeepStrictEqual } from 'node:util';
 
-import { relu6, type Rule, type Step } from './rule';
+import { prelu, relu6, type Rule, type Step } from './rule';
 
 /** Works in whichever layout the inputs already have, and leaves broadcasting to the runtime. */
 const elementwise =
@@ -31,10 +31,10 @@ export const ELEMENTWISE_RULES: Record<string, Rule> = {
   LogicalAnd: renamed('And'),
   Maximum: renamed('Max'),
   Minimum: renamed('Min'),
-  Prelu: renamed('PRelu'),
   RealDiv: renamed('Div'),
   Select: renamed('Where'),
   SelectV2: renamed('Where'),
+  Prelu: ({ graph, inputs: [x, slopes] }) => ({ planar: prelu(graph, x.planar, slopes) }),
   Identity: elementwise(([x]) => x),
   AddN: elementwise((tensors, { graph }) => tensors.reduce((total, x) => graph.add('Add', [total, x]))),
   Cast: elementwise(([x], { graph, output }) => graph.cast(x, output.type)),
