@@ -12,4 +12,5 @@ export const RETOUCH = {
   input: ZERO_TO_ONE,
   sizes: [{ width: 64, height: 64 }],
   outputs: { retouched: 'Identity' },
+  loadsAsBuilt: true,
 } satisfies ModelSpec;
