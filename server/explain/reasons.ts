@@ -5,6 +5,7 @@ import { CAUSES, type Cause } from '../judge/causes';
 import { showsPeople } from '../judge/shot';
 import { maxBy, sum } from '../numbers';
 import { shortfalls } from './differences';
+import { mayPraise } from './sayable';
 import type { Say } from './sentences';
 import { groupOrNot, whoHas } from './who';
 
@@ -19,14 +20,11 @@ const isClose = (winner: Judgement, other: Judgement) => winner.score - other.sc
 /** What the others lost on most, counting the nearer rivals for more. */
 export function whyItWon([winner, ...losers]: Judgement[], say: Say): Reason {
   if (losers[0].unmetWant) return { text: say('won.purpose') };
-  const flawedIn = winner.findings
-    .filter(({ cause }) => CAUSES[cause].flaw)
-    .map(({ cause }) => CAUSES[cause].topic);
   const leads = losers
     .flatMap((loser) =>
       shortfalls(loser, winner).map(({ topic, cost }) => ({ topic, weight: cost / (loser.rank - 1) })),
     )
-    .filter(({ topic }) => !flawedIn.includes(topic));
+    .filter(({ topic }) => mayPraise(winner, topic));
   const best = maxBy(leads, ({ topic }) =>
     sum(leads.filter((lead) => lead.topic === topic).map(({ weight }) => weight)),
   );
@@ -45,11 +43,7 @@ export function whyItLost(photo: Judgement, winner: Judgement, say: Say): Reason
   }
 
   const fault = say(`lost.${cause}`, whoHas(photo, cause));
-  // The winner is praised only for what was seen of it.
-  const unseen =
-    ['eyes_closed', 'looking_away'].includes(flaw ?? '') &&
-    winner.shot.cast.subjects.some(({ eyes }) => eyes !== 'open');
-  if (!flaw || unseen || winner.flaws.includes(flaw) || !showsPeople(winner.shot))
+  if (!flaw || !showsPeople(winner.shot) || !mayPraise(winner, CAUSES[cause].topic))
     return { text: fault, cause };
   const contrast = say(`winnerAvoids.${flaw}`, groupOrNot(winner));
   return { text: say('general.twoSentences', [], { first: fault, second: contrast }), cause };

@@ -12,7 +12,7 @@ import { EMPHASES, type Want } from './purposes';
 import { rankPhotos, type Standing } from './rank';
 import { scorePhoto, type Scores } from './score';
 import type { Shot } from './shot';
-import { unmetWants } from './wants';
+import { unmetWantOf } from './wants';
 
 export interface Judgement extends Scores, Standing {
   /** The photo's place in the upload, from 0. */
@@ -40,25 +40,21 @@ export function judgeSet(photos: Measurements[], hints: PhotoHint[], purpose: Pu
   const set = contentTypes(peopled).map((contentType, i): Shot => ({ ...peopled[i], contentType }));
 
   const emphasis = EMPHASES[purpose];
-  const scores = set.map((shot) =>
-    scorePhoto(
+  const unranked = set.map((shot, i) => {
+    const scores = scorePhoto(
       CHECKS.flatMap((check) => check(shot, set)),
       shot.contentType,
       emphasis,
-    ),
-  );
-  const contents = set.map(({ contentType, cast }, i) => ({
-    contentType,
-    people:
-      cast.subjects.length + scores[i].findings.filter(({ cause }) => cause === 'subject_missing').length,
-  }));
-  const unranked = unmetWants(contents, emphasis.wants).map((unmetWant, i) => ({
-    ...scores[i],
-    index: order[i],
-    shot: set[i],
-    score: scores[i].score * (unmetWant ? UNMET_WANT_FACTOR : 1),
-    flaws: FLAW_CODES.filter((flaw) => scores[i].findings.some(({ cause }) => CAUSES[cause].flaw === flaw)),
-    unmetWant,
-  }));
+    );
+    const unmetWant = unmetWantOf(shot, set, emphasis);
+    return {
+      ...scores,
+      index: order[i],
+      shot,
+      score: scores.score * (unmetWant ? UNMET_WANT_FACTOR : 1),
+      flaws: FLAW_CODES.filter((flaw) => scores.findings.some(({ cause }) => CAUSES[cause].flaw === flaw)),
+      unmetWant,
+    };
+  });
   return rankPhotos(unranked, (a, b) => areNearDuplicates(a.shot, b.shot));
 }

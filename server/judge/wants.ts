@@ -1,25 +1,17 @@
-import type { ContentType } from '@winnow/contract';
+import type { Emphasis, Want } from './purposes';
+import { showsPeople, type Shot } from './shot';
 
-import type { Want } from './purposes';
-import { showsPeople } from './shot';
-
-interface Content {
-  contentType: ContentType;
-  /** With those hidden in this frame, so that losing a face cannot make three people a couple. */
-  people: number;
-}
-
-const SHOWS: Record<Want, (content: Content) => boolean> = {
+const SHOWS: Record<Want, (shot: Shot) => boolean> = {
   one_face: ({ contentType }) => contentType === 'single',
-  two_people: ({ contentType, people }) => contentType === 'group' && people <= 2,
+  // Hiding a face must not make three people a couple.
+  two_people: ({ contentType, cast }) =>
+    contentType === 'group' && cast.subjects.length + cast.missing.length <= 2,
   group: ({ contentType }) => contentType === 'group',
   person: showsPeople,
   scenery: ({ contentType }) => contentType === 'landscape',
   pet: ({ contentType }) => contentType === 'pet',
 };
 
-/** For each photo, the want that it misses and another photo meets. Where none meets it, none is marked down. */
-export function unmetWants(contents: Content[], want?: Want): (Want | undefined)[] {
-  const met = contents.map((content) => want !== undefined && SHOWS[want](content));
-  return met.map((meets) => (!meets && met.includes(true) ? want : undefined));
-}
+/** What the purpose wants and this photo does not show. Where no photo shows it, none is marked down. */
+export const unmetWantOf = (shot: Shot, set: Shot[], { wants }: Emphasis): Want | undefined =>
+  wants && !SHOWS[wants](shot) && set.some(SHOWS[wants]) ? wants : undefined;

@@ -1,0 +1,133 @@
+import assert from 'node:assert/strict';
+import { test } from 'node:test';
+
+import { CAUSES } from '../judge/causes';
+import { EMPHASES } from '../judge/purposes';
+import { scorePhoto } from '../judge/score';
+import { explain } from '.';
+import english from './locales/en.json';
+
+const faceBox = (person) => ({ x: 100 * person, y: 50, width: 50, height: 50 });
+
+function judged(findings, { people = 1, eyes = 'open', faceCount = null, ...standing } = {}) {
+  const contentType = ['landscape', 'single'][people] ?? 'group';
+  const subjects = Array.from({ length: people }, (_, i) => ({
+    person: i + 1,
+    face: { box: faceBox(i + 1) },
+    eyes,
+  }));
+  const found = findings.map(([cause, points, person]) => ({
+    cause,
+    points,
+    person,
+    box: person && faceBox(person),
+  }));
+  return {
+    ...scorePhoto(found, contentType, {}),
+    shot: { width: 1000, height: 500, contentType, hint: { faceCount }, cast: { subjects } },
+    flaws: found.flatMap(({ cause }) => CAUSES[cause].flaw ?? []),
+    duplicateOfRank: null,
+    ...standing,
+  };
+}
+
+function explained(...photos) {
+  const ranking = photos.map((photo, index) => ({ ...photo, rank: index + 1 }));
+  return ranking.map((photo) => explain(photo, ranking, 'en'));
+}
+const reasons = (...photos) => explained(...photos).map(({ reason }) => reason);
+
+test('every cause, flaw, topic and want has its sentences', () => {
+  for (const [cause, { flaw, topic }] of Object.entries(CAUSES)) {
+    assert.ok(english.lost[cause] && english.won[topic] && english.beatsWinner[topic], cause);
+    assert.ok(!flaw || english.winnerAvoids[flaw], flaw);
+  }
+  for (const { wants } of Object.values(EMPHASES)) assert.ok(!wants || english.unsuited[wants], wants);
+  for (const key of Object.keys(english.lost))
+    assert.ok(CAUSES[key.replace(/_(left|middle|right|several|group)$/, '')], key);
+});
+
+test('a reason says who in the group it is about', () => {
+  const blink = (...persons) =>
+    reasons(
+      judged([], { people: 7 }),
+      judged(
+        persons.map((person) => ['eyes_shut', 40, person]),
+        { people: 7 },
+      ),
+    )[1];
+  assert.equal(blink(1), 'The person on the left is blinking. #1 has everyone’s eyes open.');
+  assert.match(blink(7), /^The person on the right/);
+  assert.match(blink(4), /^Someone in the middle/);
+  assert.match(blink(2), /^Someone is blinking/);
+  assert.match(blink(1, 2), /^More than one/);
+});
+
+test('a reason names the largest difference from the winner, not a fault that they share', () => {
+  const [winner, loser] = explained(
+    judged([['cluttered', 50]]),
+    judged([
+      ['cluttered', 52],
+      ['weak_smile', 15, 1],
+    ]),
+  );
+  assert.equal(loser.reason, 'The smile is warmer in #1.');
+  assert.equal(winner.reason, 'The warmer expression makes this the one.');
+  assert.deepEqual(winner.notes, ['The background is cluttered.']);
+});
+
+test('a fault of the whole picture is not blamed on a face', () => {
+  assert.match(
+    reasons(
+      judged([]),
+      judged([
+        ['face_dark', 50, 1],
+        ['underexposed', 30],
+      ]),
+    )[1],
+    /^This shot is too dark/,
+  );
+});
+
+test('the winner is not praised for eyes that are shut too, or unseen', () => {
+  const blink = judged([['eyes_shut', 60, 1]], { eyes: 'closed' });
+  const [won, lost] = reasons(judged([['eyes_half_shut', 40, 1]], { eyes: 'closed' }), blink);
+  assert.doesNotMatch(won, /eyes/i);
+  assert.equal(lost, 'Eyes closed.');
+
+  const [shaded, loser] = explained(judged([], { eyes: 'unknown' }), blink);
+  assert.doesNotMatch(shaded.reason, /eyes/i);
+  assert.equal(loser.reason, 'Eyes closed.');
+  assert.deepEqual(shaded.notes, ['The eyes couldn’t be checked in this shot.']);
+});
+
+test('a landscape is not said to smile', () => {
+  assert.equal(
+    reasons(judged([], { people: 0 }), judged([['weak_smile', 30, 1]]))[1],
+    '#1 is the stronger shot overall.',
+  );
+});
+
+test('a hinted face count of 0 removes face flaws from the tags, the words and the evidence', () => {
+  const [, loser] = explained(judged([]), judged([['eyes_shut', 60, 1]], { eyes: 'closed', faceCount: 0 }));
+  assert.doesNotMatch(JSON.stringify(loser), /closed|blink/i);
+});
+
+test('a duplicate is tagged, and its note gives the twin’s rank', () => {
+  const [winner, , third] = explained(judged([]), judged([]), judged([], { duplicateOfRank: 2 }));
+  assert.match(winner.reason, /very close/);
+  assert.deepEqual(third.flaws, ['near_duplicate']);
+  assert.deepEqual(third.notes, ['Almost identical to #2.']);
+});
+
+test('a note says where a close loser beats the winner', () => {
+  const [, loser] = explained(judged([['soft', 15]]), judged([['weak_smile', 20, 1]]));
+  assert.deepEqual(loser.notes, ['This one is sharper than #1.']);
+});
+
+test('boxes are fractions of the photo', () => {
+  const [, loser] = explained(judged([]), judged([['face_blur', 40, 1]]));
+  const box = { x: 0.1, y: 0.1, width: 0.05, height: 0.1 };
+  assert.deepEqual(loser.subjects, [{ person: 1, box, eyes: 'open' }]);
+  assert.deepEqual(loser.flawPlaces, [{ flaw: 'face_blur', box, person: 1 }]);
+});
