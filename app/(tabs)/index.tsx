@@ -26,7 +26,7 @@ export default function HomeScreen() {
         <RecentComparisons />
       </Screen>
       {hasBanner && (
-        <View testID="ad-slot" style={[styles.banner, { marginBottom: clearance }]}>
+        <View style={[styles.banner, { marginBottom: clearance }]}>
           <AdSlot />
         </View>
       )}

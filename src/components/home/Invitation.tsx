@@ -5,11 +5,13 @@ import { StyleSheet, View } from 'react-native';
 import { GlowCard } from '@/components/art/GlowCard';
 import { WinnerArt } from '@/components/art/WinnerArt';
 import { Button, Text } from '@/components/ui';
+import { useHistory } from '@/hooks/useHistory';
 import { space } from '@/theme';
 
 /** Takes the height that the screen has to spare, which brings its button down to the thumb. */
 export function Invitation() {
   const { t } = useTranslation();
+  const isNewcomer = useHistory().ids.length === 0;
   return (
     <GlowCard style={styles.card}>
       <WinnerArt style={styles.art} />
@@ -17,9 +19,11 @@ export function Invitation() {
         <Text role="heading" variant="title" centered>
           {t('home.headline')}
         </Text>
-        <Text variant="small" tone="textSecondary" centered>
-          {t('home.pitch')}
-        </Text>
+        {isNewcomer && (
+          <Text variant="small" tone="textSecondary" centered>
+            {t('home.pitch')}
+          </Text>
+        )}
       </View>
       <Button icon="images-outline" label={t('home.compare')} onPress={() => router.navigate('/picker')} />
     </GlowCard>
@@ -28,6 +32,6 @@ export function Invitation() {
 
 const styles = StyleSheet.create({
   card: { flexGrow: 1 },
-  art: { flexGrow: 1, minHeight: 96 },
+  art: { flexGrow: 1, minHeight: 72 },
   words: { gap: space.xs },
 });

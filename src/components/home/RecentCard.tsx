@@ -37,10 +37,10 @@ function Summary({ comparison }: { comparison: Comparison }) {
           label={format.number(cover.score)}
         />
       </Thumbnail>
-      <Text variant="small" weight="medium" numberOfLines={1} style={styles.words}>
+      <Text variant="caption" weight="semibold" centered>
         {purpose}
       </Text>
-      <Text variant="caption" weight="regular" tone="textSecondary" style={styles.words}>
+      <Text variant="caption" weight="regular" tone="textSecondary" centered>
         {format.date(comparison.createdAt)}
       </Text>
     </Tappable>
@@ -57,5 +57,4 @@ const styles = StyleSheet.create({
     borderRadius: radius.sheet,
   },
   count: { alignSelf: 'flex-end' },
-  words: { paddingHorizontal: space.xs },
 });

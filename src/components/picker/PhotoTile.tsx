@@ -35,7 +35,7 @@ export function PhotoTile({ uri, number, total, isLocked, onOpen, onRemove }: Ph
         </Thumbnail>
       </Tappable>
       <Tappable aria-label={t('picker.removePhoto', { number })} onPress={onRemove} style={styles.remove}>
-        <IconDisc icon="close" side={28} strong />
+        <IconDisc icon="close" side={24} strong />
       </Tappable>
     </>
   );
@@ -45,5 +45,5 @@ const useStyles = themedStyles(({ colors }) => ({
   tile: { flex: 1 },
   veil: { backgroundColor: colors.scrim },
   number: { position: 'absolute', start: space.sm, bottom: space.sm },
-  remove: { position: 'absolute', top: 0, end: 0, alignItems: 'flex-end', padding: space.xs },
+  remove: { position: 'absolute', top: 0, end: 0, alignItems: 'flex-end', padding: space.sm },
 }));

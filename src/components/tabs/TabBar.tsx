@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { Icon, IconDisc, Tappable } from '@/components/ui';
+import { BottomFade, Icon, IconDisc, Tappable } from '@/components/ui';
 import { radius, size, space, themedStyles } from '@/theme';
 
 const TABS = [
@@ -21,29 +21,33 @@ export function TabBar({ state, navigation }: BottomTabBarProps) {
   const styles = useStyles();
   const { t } = useTranslation();
   const bottom = useBarBottom();
+  const clearance = useTabBarClearance();
 
   return (
-    <View role="tablist" style={[styles.bar, { bottom }]}>
-      {TABS.map(({ name, label, icon }) => {
-        const isActive = state.routes[state.index].name === name;
-        return (
-          <Tappable
-            key={name}
-            role="tab"
-            aria-label={t(label)}
-            aria-selected={isActive}
-            onPress={() => navigation.navigate(name)}
-            style={styles.tab}
-          >
-            {isActive ? (
-              <IconDisc icon={icon} side={size.touch} strong />
-            ) : (
-              <Icon name={`${icon}-outline`} size={24} tone="textSecondary" />
-            )}
-          </Tappable>
-        );
-      })}
-    </View>
+    <>
+      <BottomFade style={{ bottom: 0, height: clearance }} />
+      <View role="tablist" style={[styles.bar, { bottom }]}>
+        {TABS.map(({ name, label, icon }) => {
+          const isActive = state.routes[state.index].name === name;
+          return (
+            <Tappable
+              key={name}
+              role="tab"
+              aria-label={t(label)}
+              aria-selected={isActive}
+              onPress={() => navigation.navigate(name)}
+              style={styles.tab}
+            >
+              {isActive ? (
+                <IconDisc icon={icon} side={size.touch} strong />
+              ) : (
+                <Icon name={`${icon}-outline`} size={24} tone="textSecondary" />
+              )}
+            </Tappable>
+          );
+        })}
+      </View>
+    </>
   );
 }
 

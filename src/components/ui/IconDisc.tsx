@@ -11,11 +11,13 @@ interface IconDiscProps {
   strong?: boolean;
 }
 
+const SMALLEST_ICON = 16;
+
 export function IconDisc({ icon, side = 40, strong }: IconDiscProps) {
   const styles = useStyles();
   return (
     <View style={[styles.disc, strong && styles.strong, { width: side, height: side }]}>
-      <Icon name={icon} size={side / 2} tone={strong ? 'onAccent' : 'accentText'} />
+      <Icon name={icon} size={Math.max(SMALLEST_ICON, side / 2)} tone={strong ? 'onAccent' : 'accentText'} />
     </View>
   );
 }

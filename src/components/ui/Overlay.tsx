@@ -1,8 +1,9 @@
 import { createContext, use, type ReactNode } from 'react';
-import { Modal, StyleSheet, View } from 'react-native';
+import { Modal, Platform, StyleSheet, View } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
-import { useReducedMotion } from 'react-native-reanimated';
+import Animated, { FadeIn, useReducedMotion } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { FullWindowOverlay } from 'react-native-screens';
 
 import { useLocale } from '@/i18n';
 import { space, themedStyles } from '@/theme';
@@ -12,22 +13,15 @@ import { DirectedView } from './DirectedView';
 /** A modal covers the window, which can be wider than the app. */
 export const AppWidthContext = createContext<number | undefined>(undefined);
 
-interface OverlayProps {
+interface LayerProps {
   visible: boolean;
   label: string;
-  placement: 'center' | 'flex-end';
   onClose: () => void;
   children: ReactNode;
 }
 
-/** Dims the app and holds focus. A tap outside, Android's Back, Escape and VoiceOver's scrub close it. */
-export function Overlay({ visible, label, placement, onClose, children }: OverlayProps) {
-  const styles = useStyles();
-  const { direction, language } = useLocale();
-  const insets = useSafeAreaInsets();
-  const maxWidth = use(AppWidthContext);
+function ModalLayer({ visible, label, onClose, children }: LayerProps) {
   const isStill = useReducedMotion();
-
   return (
     <Modal
       transparent
@@ -38,23 +32,54 @@ export function Overlay({ visible, label, placement, onClose, children }: Overla
       animationType={isStill ? 'none' : 'fade'}
       onRequestClose={onClose}
     >
+      {children}
+    </Modal>
+  );
+}
+
+function WindowLayer({ visible, children }: LayerProps) {
+  if (!visible) return null;
+  return (
+    <FullWindowOverlay>
+      <Animated.View entering={FadeIn} style={StyleSheet.absoluteFill}>
+        {children}
+      </Animated.View>
+    </FullWindowOverlay>
+  );
+}
+
+// iOS drops a Modal that opens while another, or the photo picker, is still closing.
+const Layer = Platform.OS === 'ios' ? WindowLayer : ModalLayer;
+
+/** Dims the app and holds focus. A tap outside, Android's Back, Escape and VoiceOver's scrub close it. */
+export function Overlay({
+  placement,
+  children,
+  ...layer
+}: LayerProps & { placement: 'center' | 'flex-end' }) {
+  const styles = useStyles();
+  const { direction, language } = useLocale();
+  const insets = useSafeAreaInsets();
+  const maxWidth = use(AppWidthContext);
+
+  return (
+    <Layer {...layer}>
       <GestureHandlerRootView>
         <DirectedView
           direction={direction}
           lang={language}
-          onAccessibilityEscape={onClose}
+          onAccessibilityEscape={layer.onClose}
           style={[styles.stage, { maxWidth, justifyContent: placement, paddingTop: insets.top + space.xxl }]}
         >
           <View
-            testID="scrim"
             style={StyleSheet.absoluteFill}
             onStartShouldSetResponder={() => true}
-            onResponderRelease={onClose}
+            onResponderRelease={() => layer.onClose()}
           />
           {children}
         </DirectedView>
       </GestureHandlerRootView>
-    </Modal>
+    </Layer>
   );
 }
 

@@ -5,6 +5,8 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { size, space, themedStyles } from '@/theme';
 
+import { BottomFade } from './BottomFade';
+
 interface ScreenProps {
   header?: ReactNode;
   /** Stays at the thumb while the content scrolls. */
@@ -38,7 +40,10 @@ export function Screen({ header, footer, layout = 'scroll', contentStyle, childr
         </KeyboardAwareScrollView>
       )}
       {footer ? (
-        <View style={[styles.footer, { paddingBottom: insets.bottom + space.lg }]}>{footer}</View>
+        <View style={[styles.footer, { paddingBottom: insets.bottom + space.lg }]}>
+          <BottomFade style={styles.fade} />
+          {footer}
+        </View>
       ) : null}
     </View>
   );
@@ -48,5 +53,6 @@ const useStyles = themedStyles(({ colors }) => ({
   page: { flex: 1, backgroundColor: colors.page },
   fill: { flex: 1 },
   content: { flexGrow: 1, gap: space.lg, paddingHorizontal: size.pageMargin, paddingTop: space.sm },
+  fade: { top: -space.sm, height: space.md },
   footer: { gap: space.sm, paddingHorizontal: size.pageMargin, paddingTop: space.md },
 }));

@@ -1,42 +1,39 @@
 import { View } from 'react-native';
 import Svg from 'react-native-svg';
 
-import { radius, size, themedStyles, useTheme } from '@/theme';
+import { radius, themedStyles, useTheme } from '@/theme';
 import { FADED } from '@/theme/art';
 
 import { Print } from '../art/Print';
-import { Icon, type IconName } from './Icon';
+import type { IconName } from './Icon';
+import { IconDisc } from './IconDisc';
 
 /** Two faded prints under a badge that says what is the matter: the picture of every empty or failed screen. */
-export function StateArt({ icon, height = 132 }: { icon: IconName; height?: number }) {
+export function StateArt({ icon, small }: { icon: IconName; small?: boolean }) {
   const styles = useStyles();
   const inks = FADED[useTheme().scheme];
   return (
-    <View aria-hidden testID="illustration" style={[styles.art, { height }]}>
+    <View aria-hidden testID="illustration" style={small ? styles.small : styles.art}>
       <Svg width="100%" height="100%" viewBox="-90 -72 180 144">
         <Print inks={inks} transform="translate(-30 2) rotate(-11) scale(0.9)" sunShift={-14} />
         <Print inks={inks} transform="translate(20 -2) rotate(7)" />
       </Svg>
       <View style={styles.badge}>
-        <Icon name={icon} size={20} tone="onAccent" />
+        <IconDisc icon={icon} side={small ? 26 : 44} strong />
       </View>
     </View>
   );
 }
 
 const useStyles = themedStyles(({ colors }) => ({
-  art: { aspectRatio: 180 / 144 },
+  art: { width: 170, height: 136 },
+  small: { width: 90, height: 72 },
   badge: {
     position: 'absolute',
     end: 0,
     bottom: 0,
-    width: size.touch,
-    height: size.touch,
-    alignItems: 'center',
-    justifyContent: 'center',
-    borderWidth: 3,
+    padding: 3,
     borderRadius: radius.pill,
-    borderColor: colors.page,
-    backgroundColor: colors.accent,
+    backgroundColor: colors.page,
   },
 }));

@@ -1,5 +1,6 @@
 export { announce, useAnnouncement } from './announce';
 export { Appear } from './Appear';
+export { BottomFade } from './BottomFade';
 export { Button } from './Button';
 export { Card } from './Card';
 export { ChoiceList } from './ChoiceList';
