@@ -1,0 +1,71 @@
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import { Card, Text } from '@/components/ui';
+import { useAppSize } from '@/hooks/useAppSize';
+import { useLocale } from '@/i18n';
+import { subScorePairs } from '@/services/evidence/rival';
+import { space, themedStyles } from '@/theme';
+import type { ComparedPhoto } from '@/types';
+
+import { Difference } from './Difference';
+
+/** The two flipped photos' scores side by side, short enough to read without a free hand to scroll. */
+export function FlipTable({ photo, rival }: { photo: ComparedPhoto; rival: ComparedPhoto }) {
+  const styles = useStyles();
+  const { t } = useTranslation();
+  const { format } = useLocale();
+  const name = useAppSize().isTextLarge ? styles.nameAbove : styles.name;
+  const rows = [
+    { label: t('photo.overall'), value: photo.score, rivalValue: rival.score },
+    ...subScorePairs(photo, rival).map((pair) => ({ ...pair, label: t(`subScores.${pair.name}`) })),
+  ];
+
+  return (
+    <Card role="table" aria-label={t('photo.comparedWith', { rank: rival.rank })} style={styles.table}>
+      <View role="row" style={[styles.row, styles.head]}>
+        <Text role="columnheader" variant="small" weight="semibold" style={name}>
+          {t('photo.scores')}
+        </Text>
+        {[photo, rival].map(({ rank }) => (
+          <Text
+            key={rank}
+            role="columnheader"
+            variant="small"
+            weight="semibold"
+            tone={rank === rival.rank ? 'accentText' : 'text'}
+            centered
+            style={styles.number}
+          >
+            {t('results.rank', { rank })}
+          </Text>
+        ))}
+        <View role="cell" style={styles.number} />
+      </View>
+      {rows.map(({ label, value, rivalValue }) => (
+        <View key={label} accessible role="row" style={styles.row}>
+          <Text role="rowheader" variant="small" tone="textSecondary" style={name}>
+            {label}
+          </Text>
+          {[value, rivalValue].map((score, column) => (
+            <Text key={column} role="cell" variant="small" weight="semibold" centered style={styles.number}>
+              {score === null ? '–' : format.number(score)}
+            </Text>
+          ))}
+          <View role="cell" style={styles.number}>
+            {rivalValue !== null && <Difference points={value - rivalValue} />}
+          </View>
+        </View>
+      ))}
+    </Card>
+  );
+}
+
+const useStyles = themedStyles(({ colors }) => ({
+  table: { flexGrow: 1, justifyContent: 'space-between', gap: 0, paddingVertical: space.md },
+  row: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center' },
+  head: { paddingBottom: space.xs, borderBottomWidth: 1, borderColor: colors.divider },
+  name: { width: '55%' },
+  nameAbove: { width: '100%' },
+  number: { flex: 1, minWidth: space.xxxl },
+}));

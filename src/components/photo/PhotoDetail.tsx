@@ -1,0 +1,71 @@
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { ScrollView, StyleSheet, View } from 'react-native';
+
+import { usePhotoSummary } from '@/components/results/usePhotoSummary';
+import { Header, IconButton, Screen, useAnnouncement } from '@/components/ui';
+import { size, space } from '@/theme';
+import type { ComparedPhoto, Comparison } from '@/types';
+
+import { FlipTable } from './FlipTable';
+import { PhotoFindings } from './PhotoFindings';
+import { PhotoStage } from './PhotoStage';
+import { StageControls } from './StageControls';
+import { useViewer } from './useViewer';
+
+interface PhotoDetailProps {
+  comparison: Comparison;
+  photo: ComparedPhoto;
+  /** The photo opens zoomed to this person, if they are in it. */
+  person: number;
+}
+
+export function PhotoDetail({ comparison, photo, person }: PhotoDetailProps) {
+  const { t } = useTranslation();
+  const viewer = useViewer(comparison.photos, photo, person);
+  const [showsDetails, setShowsDetails] = useState(true);
+  useAnnouncement(usePhotoSummary(viewer.isFlipped ? viewer.rival : photo));
+
+  const header = (
+    <Header
+      title={t('photo.title', { rank: photo.rank, total: comparison.photoCount })}
+      action={
+        <IconButton
+          icon={showsDetails ? 'expand-outline' : 'contract-outline'}
+          label={showsDetails ? t('photo.hideDetails') : t('photo.showDetails')}
+          onPress={() => setShowsDetails(!showsDetails)}
+        />
+      }
+    />
+  );
+
+  return (
+    <Screen layout="fixed" header={header} footer={<StageControls viewer={viewer} />}>
+      <PhotoStage viewer={viewer} fillsScreen={!showsDetails} />
+      {showsDetails && (
+        <View style={styles.details}>
+          <ScrollView style={viewer.isFlipped && styles.hidden} contentContainerStyle={styles.content}>
+            <PhotoFindings viewer={viewer} isMyPick={comparison.myPickPhotoId === photo.id} />
+          </ScrollView>
+          {viewer.isFlipped && (
+            <ScrollView tabIndex={0} contentContainerStyle={styles.content}>
+              <FlipTable photo={photo} rival={viewer.rival} />
+            </ScrollView>
+          )}
+        </View>
+      )}
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  details: { flex: 1 },
+  hidden: { display: 'none' },
+  content: {
+    flexGrow: 1,
+    gap: space.lg,
+    paddingHorizontal: size.pageMargin,
+    paddingTop: space.md,
+    paddingBottom: space.xs,
+  },
+});
