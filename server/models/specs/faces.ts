@@ -24,6 +24,7 @@ export const FACE_MESH = {
   tracedOn: 'cpu',
   outputs: {
     presence: 'Identity',
+    presenceLogit: 'StatefulPartitionedCall/functional_1/conv_faceflag/BiasAdd',
     mesh: 'Identity_4',
     lips: 'Identity_3',
     leftEye: 'Identity_1',
@@ -31,15 +32,6 @@ export const FACE_MESH = {
     leftIris: 'Identity_2',
     rightIris: 'Identity_6',
   },
-} satisfies ModelSpec;
-
-/** One eye: 71 points of the lids and brow, then 5 of the iris, each x, y and depth. */
-export const EYE = {
-  name: 'eye',
-  weights: fromMediaPipe('iris'),
-  input: ZERO_TO_ONE,
-  sizes: [{ width: 64, height: 64 }],
-  outputs: { points: 'Identity' },
 } satisfies ModelSpec;
 
 export const EXPRESSION = {

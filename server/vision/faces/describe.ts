@@ -5,7 +5,7 @@ import { measureAppearance } from './appearance';
 import { measureExpression } from './expression';
 import { measureEyes } from './eyes';
 import type { Face } from './face';
-import type { Head } from './head';
+import { faceCentre, type Head } from './head';
 import { eyeCentre } from './landmarks';
 import { measureLight } from './light';
 import { lumaOf, skinPatches } from './patches';
@@ -18,7 +18,7 @@ export async function describeFace(image: Image, head: Head, confidence: number)
   const { midline, sides } = head.seen;
   const skin = skinPatches(image, head);
   return {
-    box: boxAround(head.place(0, 0.45, 0.1), 2.5 * head.span),
+    box: boxAround(faceCentre(head), 2.5 * head.span),
     confidence,
     points: {
       forehead: flat(midline.forehead),

@@ -10,11 +10,14 @@ import { lumaOf, patchAt, visibleSides } from './patches';
 const IRIS_RADIUS = 0.19;
 const PIVOT_DEPTH = 0.08;
 /** In eye spans: how far above the line of the corners an iris sits when it looks straight ahead. */
-const IRIS_REST = 0.045;
+const IRIS_REST = 0.025;
 
 const opening = (eye: Side): number =>
   (distance(eye.upperLidOuter, eye.lowerLidOuter) + distance(eye.upperLidInner, eye.lowerLidInner)) /
   (2 * distance(eye.outerCorner, eye.innerCorner));
+
+export const eyeOpening = (head: Head): number =>
+  mean(visibleSides(head).map((side) => opening(head.frontal.sides[side])));
 
 function gazeOf(eye: Side, { angle, span, pose }: Head): Point {
   const centre = eyeCentre(eye);
@@ -36,7 +39,7 @@ export function measureEyes(image: Image, head: Head, skinLuma: number): Eyes {
   const below = ({ lowerLid }: Side) => median(luma(head.place(lowerLid.x, 0.17, lowerLid.z), 0.35, 0.1));
 
   return {
-    opening: average((_, frontal) => opening(frontal)),
+    opening: eyeOpening(head),
     darkness: average((eye, frontal) =>
       clamp(1 - quantile(luma(eye.iris, 0.14, 0.14), 0.4) / (1 + below(frontal))),
     ),

@@ -12,7 +12,7 @@ const CELL = 4;
 const OFFSETS_PER_CELL = 16;
 const SIDE_MULTIPLE = 32;
 /** Below MediaPipe's 0.6, for blurred and turned faces. The mesh then confirms each one. */
-const MIN_CONFIDENCE = 0.35;
+const MIN_CONFIDENCE = 0.4;
 const MIN_LOGIT = Math.log(MIN_CONFIDENCE / (1 - MIN_CONFIDENCE));
 /** Cheek to cheek, two faces overlap less than this. */
 export const MAX_FACE_OVERLAP = 0.25;
@@ -21,7 +21,7 @@ export const MAX_FACE_OVERLAP = 0.25;
 export interface Sighting {
   box: Box;
   confidence: number;
-  /** Of the line through the eyes, clockwise in radians. */
+  /** Its tilt, clockwise in radians. */
   angle: number;
 }
 
@@ -40,11 +40,16 @@ export async function findFaces(image: Pixels, region: Window, scale: number): P
     if (logits[cell] < MIN_LOGIT) continue;
     const x = ((cell % columns) + 0.5) * CELL;
     const y = (Math.floor(cell / columns) + 0.5) * CELL;
-    const [boxX, boxY, width, , leftX, leftY, rightX, rightY] = offsets.subarray(cell * OFFSETS_PER_CELL);
+    const [boxX, boxY, width, , leftX, leftY, rightX, rightY, , , mouthX, mouthY] = offsets.subarray(
+      cell * OFFSETS_PER_CELL,
+    );
+    // In profile the eyes coincide, so the line from them down to the mouth counts as well.
+    const across = rightX - leftX + (mouthY - (leftY + rightY) / 2);
+    const down = rightY - leftY - (mouthX - (leftX + rightX) / 2);
     found.push({
       box: boxAround(place(x + boxX, y + boxY), width / scale),
       confidence: sigmoid(logits[cell]),
-      angle: Math.atan2(rightY - leftY, rightX - leftX) + (region.angle ?? 0),
+      angle: Math.atan2(down, across),
     });
   }
   return suppressOverlaps(found, MAX_FACE_OVERLAP);

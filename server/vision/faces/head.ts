@@ -50,3 +50,5 @@ export function locateHead(seen: Landmarks): Head {
     }),
   };
 }
+
+export const faceCentre = (head: Head): Point => head.place(0, 0.45, 0.1);

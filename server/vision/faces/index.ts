@@ -8,9 +8,8 @@ export type { Face, Tone } from './face';
 
 /** The photo's faces, largest first. Small ones are found only where `objects` has a person. */
 export async function measureFaces(image: Image, objects: DetectedObject[]): Promise<Face[]> {
-  const people = objects.filter(({ kind }) => kind === 'person').map(({ box }) => box);
   const faces: Face[] = [];
-  for (const { head, confidence } of await locateFaces(image, people)) {
+  for (const { head, confidence } of await locateFaces(image, objects)) {
     faces.push(await describeFace(image, head, confidence));
   }
   return faces.sort((a, b) => b.box.width - a.box.width);

@@ -25,7 +25,7 @@ const REFINED = [
 const BACKGROUND_MARGIN = 0.3;
 
 export interface Mesh {
-  /** The probability that the window holds a face. */
+  /** The log odds that the window holds a face. */
   presence: number;
   landmarks: Landmarks;
 }
@@ -45,7 +45,7 @@ export async function fitMesh(image: Pixels, window: Window): Promise<Mesh> {
   });
   const side = (which: number) => mapPlaces(SIDES, (pair) => at(pair[window.mirrored ? 1 - which : which]));
   return {
-    presence: outputs.presence[0],
+    presence: outputs.presenceLogit[0],
     landmarks: { midline: mapPlaces(MIDLINE, at), sides: [side(0), side(1)] },
   };
 }

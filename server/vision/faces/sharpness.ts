@@ -1,7 +1,8 @@
 import { boxAround, intersection, type Box } from '../../geometry';
-import { sigmoid } from '../../numbers';
+import { mean, ramp } from '../../numbers';
 import type { Image } from '../image';
 import type { Head } from './head';
+import { visibleSides } from './patches';
 
 /** Across, down and the two diagonals. Motion blurs only one of them. */
 const DIRECTIONS = [
@@ -11,38 +12,53 @@ const DIRECTIONS = [
   [-1, 1],
 ];
 
+/** Faces with a wider eye span than this are read at wider gaps, since a pixel of blur shows less on them. */
+const SPAN_AT_ONE_PIXEL = 30;
+const FAR_GAP = 3;
+/** The slopes of nine in ten studio portraits are under the first; a 4 px blur takes them to the second. */
+const CRISP_SLOPE = 0.45;
+const SMEARED_SLOPE = 0.95;
+
 /** The logarithm of the typical step between pixels this far apart. Fourth powers let edges outweigh noise. */
-function stepSize({ luma, width }: Image, box: Box, x: number, y: number): number {
+function stepSize({ luma, width }: Image, boxes: Box[], x: number, y: number): number {
   const ahead = y * width + x;
-  const left = Math.ceil(box.x) - (x >> 1);
-  const top = Math.ceil(box.y) - (y >> 1);
   let total = 1;
-  for (let row = top; row < top + box.height; row++) {
-    for (let at = row * width + left, end = at + box.width; at < end; at++) {
-      const step = luma[at + ahead] - luma[at];
-      total += step * step * (step * step);
+  for (const box of boxes) {
+    const left = Math.ceil(box.x) - (x >> 1);
+    const top = Math.ceil(box.y) - (y >> 1);
+    for (let row = top; row < top + box.height; row++) {
+      for (let at = row * width + left, end = at + box.width; at < end; at++) {
+        const step = luma[at + ahead] - luma[at];
+        total += step * step * (step * step);
+      }
     }
   }
   return Math.log(total) / 4;
 }
 
-export function slopes(image: Image, head: Head): number[] {
-  const near = Math.max(1, Math.sqrt(head.span / 30));
-  const margin = Math.ceil(2 * near) + 2;
+/**
+ * Across a crisp edge, neighbouring pixels differ as much as distant ones; across a blurred edge the difference
+ * grows with the gap. The slope of that growth, on the eyes and mouth, depends on neither exposure nor skin colour.
+ */
+export function measureSharpness(image: Image, head: Head): number {
+  const near = Math.max(1, Math.sqrt(head.span / SPAN_AT_ONE_PIXEL));
+  const margin = Math.ceil(FAR_GAP * near);
   const inside = { x: margin, y: margin, width: image.width - 2 * margin, height: image.height - 2 * margin };
-  const box = intersection(boxAround(head.place(0, 0.4, -0.1), 1.6 * head.span, 1.8 * head.span), inside);
-  return DIRECTIONS.map(([x, y]) => {
-    const at = (gap: number) => {
+  const eyes = visibleSides(head).map((side) =>
+    boxAround(head.place(side ? 0.45 : -0.45, -0.08, -0.1), 0.6 * head.span),
+  );
+  const mouth = boxAround(head.place(0, 0.85, -0.35), 0.8 * head.span);
+  const boxes = [...eyes, mouth].map((box) => intersection(box, inside));
+
+  const slopes = DIRECTIONS.map(([x, y]) => {
+    const stepAt = (gap: number) => {
       const whole = Math.floor(gap);
-      const low = stepSize(image, box, x * whole, y * whole);
+      const low = stepSize(image, boxes, x * whole, y * whole);
       if (gap === whole) return low;
-      const high = stepSize(image, box, x * (whole + 1), y * (whole + 1));
+      const high = stepSize(image, boxes, x * (whole + 1), y * (whole + 1));
       return low + ((high - low) * Math.log(gap / whole)) / Math.log((whole + 1) / whole);
     };
-    return (at(3 * near) - at(near)) / Math.log(3);
+    return (stepAt(FAR_GAP * near) - stepAt(near)) / Math.log(FAR_GAP);
   });
-}
-
-export function measureSharpness(image: Image, head: Head): number {
-  return sigmoid((0.82 - Math.max(...slopes(image, head))) * 15);
+  return ramp((Math.max(...slopes) + mean(slopes)) / 2, SMEARED_SLOPE, CRISP_SLOPE);
 }
