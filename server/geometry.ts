@@ -74,3 +74,14 @@ export const corners = ({ x, y, width, height }: Box): Point[] => [
   { x, y },
   { x: x + width, y: y + height },
 ];
+
+/** The whole photo. */
+export const frameOf = ({ width, height }: Size): Box => ({ x: 0, y: 0, width, height });
+
+/** Wider by `margin` pixels on every side. */
+export const padded = (box: Box, margin: number): Box =>
+  boxAround(centre(box), box.width + 2 * margin, box.height + 2 * margin);
+
+/** How much of `inner` lies in `outer`, 0–1. */
+export const shareInside = (inner: Box, outer: Box): number =>
+  area(inner) && area(intersection(inner, outer)) / area(inner);

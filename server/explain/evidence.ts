@@ -1,13 +1,13 @@
 import type { FlawPlace, Subject, UnitBox } from '@winnow/contract';
 
-import { intersection, type Box, type Size } from '../geometry';
+import { frameOf, intersection, type Box, type Size } from '../geometry';
 import type { Judgement } from '../judge';
 import { CAUSES } from '../judge/causes';
 import { showsPeople } from '../judge/shot';
 import { maySay, sayableFindings } from './sayable';
 
 function toUnitBox(box: Box, { width, height }: Size): UnitBox {
-  const inside = intersection(box, { x: 0, y: 0, width, height });
+  const inside = intersection(box, frameOf({ width, height }));
   const share = (part: number, whole: number) => Math.floor((10_000 * part) / whole) / 10_000;
   return {
     x: share(inside.x, width),
