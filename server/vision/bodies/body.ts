@@ -35,26 +35,28 @@ export interface Sprout {
   box: Box;
   /** How far it stands out, in grey levels. */
   contrast: number;
+  /** How much the background beside it varies, in grey levels. */
+  unevenness: number;
 }
 
 /** Someone whom the object detector saw, other than the people in front. */
 export interface Figure {
   box: Box;
   confidence: number;
-  /** How surely the pose model finds a body there too, 0–1. */
-  likeness: number;
+  /** Where the pose model finds a body there too. */
+  skeleton?: Skeleton;
+  /** Of its plainest outline: about 0.7 in focus, and under 0.3 where it melts into the background. */
+  crispness: number;
 }
 
 /** All that is not a person. */
 export interface Backdrop {
-  /** Of the photo's area. */
-  share: number;
-  /** 0 for a wall, a sky or a soft blur, and about 1 for shelves full of things. */
+  /** 0 for a wall, a sky or a soft blur, 0.1 for an ordinary room or park, and 0.4 for shelves full of things. */
   busyness: number;
+  /** How many things the object detector names there. */
+  things: number;
   /** Around its busiest parts. */
   box: Box;
-  /** How much of it has each of a few dozen colours, whatever the exposure. They add up to 1. */
-  palette: number[];
 }
 
 export interface BodyMeasurements {
@@ -63,6 +65,8 @@ export interface BodyMeasurements {
   hands: Hand[];
   sprouts: Sprout[];
   figures: Figure[];
-  /** Null without people. */
+  /** Where the people in front run out of the frame: points along its edges. */
+  exits: Point[];
+  /** Null without people, and where they fill the photo. */
   backdrop: Backdrop | null;
 }

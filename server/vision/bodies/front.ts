@@ -1,4 +1,15 @@
-import { area, boundsOf, centre, contains, corners, intersection, type Box, type Size } from '../../geometry';
+import {
+  area,
+  boundsOf,
+  centre,
+  contains,
+  corners,
+  frameOf,
+  intersection,
+  padded,
+  type Box,
+  type Size,
+} from '../../geometry';
 import { maxBy } from '../../numbers';
 import type { Face } from '../faces';
 import type { DetectedObject } from '../scene';
@@ -19,15 +30,6 @@ const SURE_PERSON = 0.45;
 /** With no face to go by, someone in front fills this much of the height, or of the tallest sitter's. */
 const FRONT_HEIGHT_SHARE = 0.35;
 const PEER_HEIGHT_SHARE = 0.75;
-
-export const frameOf = ({ width, height }: Size): Box => ({ x: 0, y: 0, width, height });
-
-export const padded = (box: Box, margin: number): Box => ({
-  x: box.x - margin,
-  y: box.y - margin,
-  width: box.width + 2 * margin,
-  height: box.height + 2 * margin,
-});
 
 /** Whether a head sits where this person's own would: in the upper part, and not far too small or large. */
 export const carries = (person: Box, head: Box): boolean =>

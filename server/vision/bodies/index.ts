@@ -7,7 +7,8 @@ import type { BodyMeasurements } from './body';
 import { findFigures } from './figures';
 import { findSitters } from './front';
 import { findHands } from './hands';
-import { findSilhouette } from './silhouette';
+import { readPatches } from './patches';
+import { findExits, findSilhouette } from './silhouette';
 import { findSkeletons } from './skeletons';
 import { findSprout } from './sprout';
 
@@ -20,18 +21,21 @@ export async function measureBodies(
 ): Promise<BodyMeasurements> {
   const people = objects.filter(({ kind }) => kind === 'person');
   const sitters = findSitters(image, faces, people);
-  if (sitters.length === 0) return { skeletons: [], hands: [], sprouts: [], figures: [], backdrop: null };
+  if (sitters.length === 0)
+    return { skeletons: [], hands: [], sprouts: [], figures: [], exits: [], backdrop: null };
 
   // With its exposure evened out, a dark frame hides neither its bodies nor its background.
   const photo = brighten(image);
   const frontFaces = sitters.flatMap(({ face }) => face ?? []);
   const skeletons = await findSkeletons(photo, sitters);
   const silhouette = await findSilhouette(photo, sitters);
+  const patches = readPatches(photo);
   return {
     skeletons,
     hands: await findHands(photo, skeletons, frontFaces),
     sprouts: frontFaces.flatMap(({ box }) => findSprout(photo, box, silhouette) ?? []),
-    figures: await findFigures(photo, sitters, people),
-    backdrop: measureBackdrop(photo, silhouette),
+    figures: await findFigures(photo, sitters, people, patches.flat()),
+    backdrop: measureBackdrop(patches, silhouette, objects),
+    exits: findExits(photo, silhouette),
   };
 }

@@ -1,8 +1,8 @@
-import { area, boundsOf, centre, corners, distance, intersection } from '../../geometry';
+import { area, boundsOf, centre, corners, distance, frameOf, intersection, padded } from '../../geometry';
 import { median } from '../../numbers';
 import type { Pixels } from '../image';
 import type { Skeleton } from './body';
-import { frameOf, padded, type Sitter } from './front';
+import type { Sitter } from './front';
 import { everySkeleton, skeletonOfFace } from './heatmaps';
 import { readPoses } from './poses';
 
