@@ -19,6 +19,9 @@ export const OBJECTS = {
     edges16: node('Split_164:1'),
     classes32: node('Sigmoid_176'),
     edges32: node('Split_175:1'),
-    features: { channelStatsOf: [9, 12, 19, 24, 27, 34, 39, 42, 49].map((id) => node(`Concat_${id}`)) },
+    /** The layer that opens each stage of the backbone, and the finest head's. */
+    textures: { channelStatsOf: [14, 29, 44, 151].map((id) => node(`LeakyRelu_${id}`)) },
+    /** The layers from which the two coarser heads name things. */
+    things: { channelStatsOf: [162, 173].map((id) => node(`LeakyRelu_${id}`)) },
   },
 } satisfies ModelSpec;

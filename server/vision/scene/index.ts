@@ -1,8 +1,7 @@
 import type { Image } from '../image';
-import { detect } from './detector';
-import { measureExposure, type Exposure } from './exposure';
+import { measureFeatures, type Features } from './features';
+import { type Exposure } from './exposure';
 import type { DetectedObject } from './objects';
-import { brightened, previewOf } from './preview';
 
 export type { ObjectKind } from './objectKinds';
 export type { DetectedObject } from './objects';
@@ -11,11 +10,10 @@ export type { DetectedObject } from './objects';
 export interface SceneMeasurements {
   objects: DetectedObject[];
   exposure: Exposure;
-  features: Float32Array;
+  features: Features;
 }
 
 export async function measureScene(image: Image): Promise<SceneMeasurements> {
-  const preview = previewOf(image);
-  const exposure = measureExposure(preview);
-  return { exposure, ...(await detect(brightened(preview, exposure.white), image)) };
+  const { objects, exposure, features } = await measureFeatures(image);
+  return { objects, exposure, features };
 }

@@ -7,8 +7,6 @@ const CELL = 32;
 /** 320×256 for a 4:3 photo: under half of the detector's usual work, and it still finds passers-by. */
 const CELLS = 80;
 const MIN_CELLS_A_SIDE = 5;
-/** Beyond this a dark photo holds only its JPEG blocks. */
-const MAX_GAIN = 12;
 
 /** The whole photo at about its own shape and always the same area, so that its size tells nothing. */
 export function previewOf(photo: Pixels): Pixels {
@@ -20,14 +18,4 @@ export function previewOf(photo: Pixels): Pixels {
   );
   const size = { width: columns * CELL, height: Math.round(CELLS / columns) * CELL };
   return cutWindow(photo, { centre: { x: width / 2, y: height / 2 }, width, height }, size);
-}
-
-/** Scales `white` (0–255) up to full, so that a dark copy shows the same things as its original. */
-export function brightened(pixels: Pixels, white: number): Pixels {
-  const gain = Math.min(MAX_GAIN, 255 / white);
-  if (gain === 1) return pixels;
-  const levels = Uint8ClampedArray.from({ length: 256 }, (_, level) => level * gain);
-  const rgb = new Uint8Array(pixels.rgb.length);
-  for (let i = 0; i < rgb.length; i++) rgb[i] = levels[pixels.rgb[i]];
-  return { ...pixels, rgb };
 }
