@@ -6,13 +6,13 @@ import type { Survey } from './survey';
 export type Tone = (level: number) => number;
 
 /** The median of the mean luma of photos that people rate highly. */
-const USUAL_MEAN = 112;
-/** Five stops. Beyond that a JPEG holds only noise. */
-const MAX_GAIN = 32;
+const USUAL_MEAN = 115;
+/** Over five stops. Beyond that a JPEG holds only noise. */
+const MAX_GAIN = 48;
 const MAX_GAMMA = 2.2;
 
 /** More light, easing off so that white stays white. */
-export const withGain =
+const withGain =
   (gain: number): Tone =>
   (level) =>
     (level * gain) / (1 + ((gain - 1) * level) / 255);
@@ -34,14 +34,11 @@ function strengthNeeded(lumas: Histogram, family: (strength: number) => Tone, mo
 
 /** How surely the whole frame got too little light, 0–1. */
 export const underexposure = ({ mean, white, night }: Survey): number =>
-  ramp(mean, 45, 30) * ramp(white, 170, 100) * (1 - night);
+  ramp(mean, 45, 30) * ramp(white, 180, 125) * (1 - night);
 
 /** How surely the midtones have sunk: much of the photo is near black, yet full of detail. 0–1. */
 export const murkiness = ({ lumas, mean, emptyDark, white }: Survey): number =>
-  ramp(mean, 100, 78) *
-  ramp(levelAt(lumas, 0.05), 14, 5) *
-  ramp(emptyDark, 0.36, 0.2) *
-  ramp(white, 100, 170);
+  ramp(mean, 84, 66) * ramp(levelAt(lumas, 0.05), 8, 3) * ramp(emptyDark, 0.36, 0.2) * ramp(white, 125, 180);
 
 /** Brings a photo that is dark by mistake to the usual brightness, and leaves any other as it is. */
 export function exposureTone(found: Survey): Tone {

@@ -51,6 +51,7 @@ export function survey({ rgb, luma }: Image, preview: Image): Survey {
   const emptyDark = emptyDarkShare(preview);
   const lamps = ramp(brightestSpeck, 165, 225);
   const glow = ramp(brightestSpeck, 70, 120) * ramp(emptyDark, 0.65, 0.75);
+  const colouredLight = ramp(saturation / luma.length, 0.38, 0.46);
   return {
     lumas,
     mean: meanAfter(lumas, (level) => level),
@@ -58,7 +59,7 @@ export function survey({ rgb, luma }: Image, preview: Image): Survey {
     white: levelAt(peaks, 0.998),
     highlights: levelAt(peaks, 0.97),
     saturation: saturation / luma.length,
-    night: Math.max(lamps, glow),
+    night: Math.max(lamps, glow, colouredLight),
     emptyDark,
   };
 }

@@ -35,7 +35,7 @@ export async function toneAndColour(
 
   const balanced = channelCurves((level, channel) => level * gains[channel]);
   const corrected = channelCurves((level, channel) => contrast(exposure(level)) * gains[channel]);
-  const retouched = blend(corrected, await learnedCurves(preview, exposure), learnedShare(found));
+  const retouched = blend(corrected, await learnedCurves(preview, found, exposure), learnedShare(found));
 
   // Skin may change only as far as it is surely not its true colour to begin with.
   const shares = sitters.map(({ skin, shade, bright }) => {
