@@ -85,6 +85,18 @@ test('an undeclared length over the limit is refused as it arrives', async (t) =
   await assertRefusal(reply, 413, 'request_too_large', /32 MB/);
 });
 
+test('a client that reads nothing until it has sent everything still gets its refusal', async (t) => {
+  const server = await startStubbedApp(t, { RATE_LIMIT_PER_MINUTE: '1' });
+  const album = await encode(formOf({ photos: Array(100).fill(Buffer.concat([RED], MB / 4)) }));
+  for (const code of ['too_many_parts', 'rate_limited']) {
+    const { socket } = await openConnection(server.url);
+    socket.write(album.head());
+    assert.ifError(await new Promise((resolve) => socket.write(album.body, resolve)));
+    assert.match(String(await once(socket, 'data')), RegExp(code));
+    socket.destroy();
+  }
+});
+
 test('a fault is a 500 that tells the log more than the client', async (t) => {
   const server = await startStubbedApp(t);
   server.judges.work = () => Promise.reject(new Error('Worker exited unexpectedly'));
