@@ -9,8 +9,8 @@ const BANNER_HEIGHT = 50;
 export function LocalAdSlot() {
   const styles = useStyles();
   return (
-    <View testID="ad-slot" style={styles.banner}>
-      <Text variant="caption" tone="secondary">
+    <View style={styles.banner}>
+      <Text variant="caption" tone="textSecondary">
         Advertisement
       </Text>
     </View>

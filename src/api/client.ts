@@ -7,8 +7,6 @@ import { toApiError } from './errors';
 export const client = axios.create({
   baseURL: process.env.EXPO_PUBLIC_API_URL,
   timeout: REQUEST_TIMEOUT_MS,
-  // Without this, axios labels a phone's FormData as URL-encoded, which Android refuses to send.
-  headers: { 'Content-Type': 'multipart/form-data' },
 });
 
 client.interceptors.response.use(undefined, async (error: unknown) => {

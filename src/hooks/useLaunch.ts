@@ -3,8 +3,8 @@ import { useEffect, useState } from 'react';
 import type { Services } from '@/services/types';
 import { readClock, startClock } from '@/store/clockStore';
 import { recheckLicense, useEntitlementStore } from '@/store/entitlementStore';
-import { loadHistory, tidyHistory } from '@/store/historyStore';
-import { useSettingsStore } from '@/store/settingsStore';
+import { loadHistory, tidyHistory, useHistoryStore } from '@/store/historyStore';
+import { fitHistoryLimit, useSettingsStore } from '@/store/settingsStore';
 import { useUsageStore } from '@/store/usageStore';
 import { logFailure } from '@/utils/logFailure';
 import { onForeground } from '@/utils/onForeground';
@@ -23,6 +23,7 @@ async function launch(services: Services) {
     loadHistory().catch(logFailure('Listing the history')),
     services.files.sweep().catch(logFailure('Deleting temporary files')),
   ]);
+  fitHistoryLimit(useHistoryStore.getState().keys.length).catch(logFailure('Saving the history limit'));
   catchUp(services);
   void tidyHistory(services.files);
 }

@@ -79,7 +79,7 @@ export interface Sharing {
 }
 
 export interface System {
-  /** On a phone a change reloads the app, so save the language first. */
+  /** On a phone a change reloads the app, after the writes to storage that have begun. */
   setDirection(direction: 'ltr' | 'rtl'): Promise<void>;
   openSettings(): Promise<void>;
 }

@@ -1,8 +1,7 @@
 import { create } from 'zustand';
 
 import type { FinishedRun } from '@/services/comparison/run';
-import { discardAll } from '@/services/discardAll';
-import { tidyKeptFiles } from '@/services/history/keptFiles';
+import { capOriginals, removeOrphans } from '@/services/history/keptFiles';
 import {
   listRecords,
   readRecord,
@@ -19,7 +18,7 @@ interface HistoryState {
   keys: RecordKey[];
   /** The records read so far, by id. Null marks one that is damaged. */
   records: Partial<Record<string, Comparison | null>>;
-  /** The latest result, if it could not be stored. It lasts until the app closes. */
+  /** The latest result, if it could not be stored. Its temporary files last until the next launch. */
   unsaved: FinishedRun | null;
 }
 
@@ -56,7 +55,7 @@ export async function loadHistory(): Promise<void> {
   await Promise.all(keys.slice(0, READ_AT_LAUNCH).map(({ id }) => loadComparison(id)));
 }
 
-const tidy = (files: Files) => tidyKeptFiles(files).catch(logFailure('Tidying kept files'));
+const tidy = (files: Files) => removeOrphans(files).catch(logFailure('Deleting orphaned files'));
 
 export const tidyHistory = (files: Files): Promise<void> => inTurn(() => tidy(files));
 
@@ -80,10 +79,11 @@ export const removeComparison = (files: Files, id: string): Promise<void> =>
 export const pruneHistory = (files: Files, limit: number): Promise<void> =>
   removeWhere(files, (_key, index) => index >= limit);
 
+export const capKeptOriginals = (files: Files): Promise<void> => inTurn(() => capOriginals(files));
+
 /** Files go first and the record last, in one write. If either fails, the result is held as `unsaved`. */
 export const saveComparison = (files: Files, { comparison, sources }: FinishedRun): Promise<void> =>
   inTurn(async () => {
-    discardAll(files, Object.values(getState().unsaved?.sources ?? {}));
     try {
       for (const [path, uri] of Object.entries(sources)) await files.keep(uri, path);
       const earlier = await listRecords();
@@ -91,7 +91,6 @@ export const saveComparison = (files: Files, { comparison, sources }: FinishedRu
       await writeRecord(key, comparison);
       remember(comparison.id, comparison);
       setState({ keys: [key, ...earlier], unsaved: null });
-      discardAll(files, Object.values(sources));
     } catch (error) {
       logFailure('Saving a comparison')(error);
       setState({ unsaved: { comparison, sources } });

@@ -7,12 +7,17 @@ import { discardAll } from '@/services/discardAll';
 import { grantsPremium } from '@/services/license';
 import { comparisonsLeft, FREE_MAX_PHOTOS } from '@/services/quota';
 import type { DeviceServices, Files } from '@/services/types';
-import type { PickedPhoto } from '@/types';
 import { logFailure } from '@/utils/logFailure';
 
 import { readClock } from './clockStore';
 import { useEntitlementStore } from './entitlementStore';
-import { pruneHistory, saveComparison } from './historyStore';
+import {
+  capKeptOriginals,
+  pruneHistory,
+  removeComparison,
+  saveComparison,
+  useHistoryStore,
+} from './historyStore';
 import { useSelectionStore } from './selectionStore';
 import { changeSettings, useSettingsStore } from './settingsStore';
 import { countComparison, useUsageStore } from './usageStore';
@@ -29,14 +34,29 @@ export const useRunStore = create<{ run: Run }>(() => ({ run: { status: 'idle' }
 
 let controller = new AbortController();
 
-/** From the moment that a valid reply is accepted, the comparison counts and is saved. */
-async function finish(files: Files, finished: FinishedRun, photos: PickedPhoto[], isFree: boolean) {
-  if (isFree) countComparison().catch(logFailure('Saving the count of comparisons'));
-  await saveComparison(files, finished);
+/** Hands the photos over to the history: the selection empties, and the run's last files go. */
+function handOver(files: Files, thumbnails: string[]) {
+  const picked = useSelectionStore.getState().photos.map(({ uri }) => uri);
+  const stillShown = Object.values(useHistoryStore.getState().unsaved?.sources ?? {});
+  const spent = [...picked, ...thumbnails].filter((uri) => !stillShown.includes(uri));
   useSelectionStore.setState({ photos: [] });
-  const inGallery = photos.filter(({ assetId }) => assetId !== null).map(({ uri }) => uri);
-  discardAll(files, inGallery);
+  discardAll(files, spent);
   pruneHistory(files, useSettingsStore.getState().historyLimit).catch(logFailure('Pruning the history'));
+  capKeptOriginals(files).catch(logFailure('Capping the copies of originals'));
+}
+
+async function finish(files: Files, finished: FinishedRun, signal: AbortSignal, isFree: boolean) {
+  const { comparison, sources } = finished;
+  const thumbnails = comparison.photos.map(({ thumbPath }) => sources[thumbPath]);
+  await saveComparison(files, finished);
+  if (signal.aborted) {
+    discardAll(files, thumbnails);
+    await removeComparison(files, comparison.id).catch(logFailure('Removing a cancelled comparison'));
+    return;
+  }
+  if (isFree) countComparison().catch(logFailure('Saving the count of comparisons'));
+  useRunStore.setState({ run: { status: 'done', comparisonId: comparison.id } });
+  handOver(files, thumbnails);
 }
 
 /** Compares the selected photos, if the tier allows it. The store follows the run. */
@@ -59,10 +79,7 @@ export function startRun(services: DeviceServices, purpose: Purpose, language: s
   const onProgress = (stage: Stage, photosDone: number) => report({ status: 'pending', stage, photosDone });
 
   runComparison(services, { photos, purpose, language, signal, onProgress })
-    .then(async (finished) => {
-      await finish(services.files, finished, photos, isFree);
-      report({ status: 'done', comparisonId: finished.comparison.id });
-    })
+    .then((finished) => finish(services.files, finished, signal, isFree))
     .catch((error: unknown) => {
       if (!signal.aborted) report({ status: 'failed', ...failureOf(error) });
     });

@@ -21,7 +21,12 @@ export function WinnerArt({ abundant, style }: WinnerArtProps) {
   const faded = FADED[scheme];
   return (
     <View aria-hidden style={style}>
-      <Svg width="100%" height="100%" viewBox="-150 -78 300 152" style={StyleSheet.absoluteFill}>
+      <Svg
+        width="100%"
+        height="100%"
+        viewBox={abundant ? '-152 -78 304 154' : '-120 -78 240 150'}
+        style={StyleSheet.absoluteFill}
+      >
         {abundant && (
           <Print inks={faded} transform="translate(-103 22) rotate(-22) scale(0.66)" sunShift={-20} />
         )}

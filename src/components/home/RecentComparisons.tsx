@@ -19,7 +19,7 @@ export function RecentComparisons() {
   if (ids.length === 0) {
     return (
       <Card style={styles.empty}>
-        <StateArt icon="time-outline" height={72} />
+        <StateArt icon="time-outline" small />
         <View style={styles.emptyWords}>
           <Text role="heading" weight="semibold">
             {t('history.emptyTitle')}

@@ -5,7 +5,7 @@ import { Card, Text } from '@/components/ui';
 import { useAppSize } from '@/hooks/useAppSize';
 import { useLocale } from '@/i18n';
 import { subScorePairs } from '@/services/evidence/rival';
-import { space, themedStyles } from '@/theme';
+import { size, space, themedStyles } from '@/theme';
 import type { ComparedPhoto } from '@/types';
 
 import { Difference } from './Difference';
@@ -15,14 +15,19 @@ export function FlipTable({ photo, rival }: { photo: ComparedPhoto; rival: Compa
   const styles = useStyles();
   const { t } = useTranslation();
   const { format } = useLocale();
-  const name = useAppSize().isTextLarge ? styles.nameAbove : styles.name;
+  const { isTextLarge } = useAppSize();
+  const name = isTextLarge ? styles.nameAbove : styles.name;
   const rows = [
     { label: t('photo.overall'), value: photo.score, rivalValue: rival.score },
     ...subScorePairs(photo, rival).map((pair) => ({ ...pair, label: t(`subScores.${pair.name}`) })),
   ];
 
   return (
-    <Card role="table" aria-label={t('photo.comparedWith', { rank: rival.rank })} style={styles.table}>
+    <Card
+      role="table"
+      aria-label={t('photo.comparedWith', { rank: rival.rank })}
+      style={[styles.table, !isTextLarge && { maxHeight: (rows.length + 1) * size.touch }]}
+    >
       <View role="row" style={[styles.row, styles.head]}>
         <Text role="columnheader" variant="small" weight="semibold" style={name}>
           {t('photo.scores')}

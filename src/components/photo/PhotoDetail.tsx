@@ -1,7 +1,7 @@
-import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet, View } from 'react-native';
 
+import { usePhotoShare } from '@/components/results/usePhotoShare';
 import { usePhotoSummary } from '@/components/results/usePhotoSummary';
 import { Header, IconButton, Screen, useAnnouncement } from '@/components/ui';
 import { size, space } from '@/theme';
@@ -23,17 +23,19 @@ interface PhotoDetailProps {
 export function PhotoDetail({ comparison, photo, person }: PhotoDetailProps) {
   const { t } = useTranslation();
   const viewer = useViewer(comparison.photos, photo, person);
-  const [showsDetails, setShowsDetails] = useState(true);
-  useAnnouncement(usePhotoSummary(viewer.isFlipped ? viewer.rival : photo));
+  const { inView } = viewer;
+  const { note, shareOriginal } = usePhotoShare(inView);
+  useAnnouncement(usePhotoSummary(inView));
 
   const header = (
     <Header
-      title={t('photo.title', { rank: photo.rank, total: comparison.photoCount })}
+      title={t('photo.title', { rank: inView.rank, total: comparison.photoCount })}
       action={
         <IconButton
-          icon={showsDetails ? 'expand-outline' : 'contract-outline'}
-          label={showsDetails ? t('photo.hideDetails') : t('photo.showDetails')}
-          onPress={() => setShowsDetails(!showsDetails)}
+          icon="share-outline"
+          label={t('photo.share', { rank: inView.rank })}
+          disabled={note !== undefined}
+          onPress={shareOriginal}
         />
       }
     />
@@ -41,8 +43,8 @@ export function PhotoDetail({ comparison, photo, person }: PhotoDetailProps) {
 
   return (
     <Screen layout="fixed" header={header} footer={<StageControls viewer={viewer} />}>
-      <PhotoStage viewer={viewer} fillsScreen={!showsDetails} />
-      {showsDetails && (
+      <PhotoStage viewer={viewer} />
+      {!viewer.isExpanded && (
         <View style={styles.details}>
           <ScrollView style={viewer.isFlipped && styles.hidden} contentContainerStyle={styles.content}>
             <PhotoFindings viewer={viewer} isMyPick={comparison.myPickPhotoId === photo.id} />

@@ -17,33 +17,38 @@ const LEAST_HEIGHT = 0.3;
 const MOST_HEIGHT = 0.46;
 
 /** Keeps its place while the details scroll, so that a highlight or a flip is always in sight. */
-export function PhotoStage({ viewer, fillsScreen }: { viewer: Viewer; fillsScreen: boolean }) {
+export function PhotoStage({ viewer }: { viewer: Viewer }) {
   const styles = useStyles();
   const { t } = useTranslation();
   const app = useAppSize();
-  const { photos, photo, rival, frame, zoom, isZoomed, isFlipped } = viewer;
-  const { rank } = isFlipped ? rival : photo;
+  const { photos, photo, inView, frame, zoom, isZoomed, isExpanded } = viewer;
+  const { rank } = inView;
   const tallest = Math.max(...photos.map(({ width, height }) => (app.width * height) / width));
   const height = Math.round(clamp(tallest, LEAST_HEIGHT * app.height, MOST_HEIGHT * app.height));
   const closer = { scale: STEP_SCALE, ...centreOf(facesBox(photo)) };
 
   return (
-    <View onLayout={viewer.measureStage} style={[styles.stage, fillsScreen ? styles.filling : { height }]}>
+    <View onLayout={viewer.measureStage} style={[styles.stage, isExpanded ? styles.filling : { height }]}>
       <View accessible role="img" aria-label={t('photo.image', { rank })} style={StyleSheet.absoluteFill}>
         {frame && <PhotoPager viewer={viewer} frame={frame} />}
       </View>
-      {rank === 1 ? (
-        <Pill variant="accent" icon="trophy" label={t('results.winner')} style={styles.rank} />
-      ) : (
-        <Pill aria-hidden variant="onPhoto" label={t('results.rank', { rank })} style={styles.rank} />
+      {rank === 1 && (
+        <Pill variant="accent" icon="trophy" label={t('results.winner')} style={styles.winner} />
       )}
-      <IconButton
-        variant="onPhoto"
-        icon={isZoomed ? 'remove' : 'search'}
-        label={isZoomed ? t('photo.zoomOut') : t('photo.zoomIn')}
-        onPress={() => zoom.set(glide(isZoomed ? WHOLE_PHOTO : closer))}
-        style={styles.zoom}
-      />
+      <View style={styles.buttons}>
+        <IconButton
+          variant="onPhoto"
+          icon={isZoomed ? 'remove' : 'search'}
+          label={isZoomed ? t('photo.zoomOut') : t('photo.zoomIn')}
+          onPress={() => zoom.set(glide(isZoomed ? WHOLE_PHOTO : closer))}
+        />
+        <IconButton
+          variant="onPhoto"
+          icon={isExpanded ? 'contract-outline' : 'expand-outline'}
+          label={isExpanded ? t('photo.showDetails') : t('photo.hideDetails')}
+          onPress={() => viewer.setIsExpanded(!isExpanded)}
+        />
+      </View>
     </View>
   );
 }
@@ -51,6 +56,6 @@ export function PhotoStage({ viewer, fillsScreen }: { viewer: Viewer; fillsScree
 const useStyles = themedStyles(({ colors }) => ({
   stage: { overflow: 'hidden', backgroundColor: colors.photoStage },
   filling: { flex: 1 },
-  rank: { position: 'absolute', top: space.md, start: space.lg, pointerEvents: 'none' },
-  zoom: { position: 'absolute', bottom: space.md, end: space.lg },
+  winner: { position: 'absolute', top: space.md, start: space.lg, pointerEvents: 'none' },
+  buttons: { position: 'absolute', bottom: space.sm, end: space.lg, flexDirection: 'row', gap: space.sm },
 }));

@@ -18,13 +18,18 @@ export function useViewer(photos: ComparedPhoto[], photo: ComparedPhoto, firstPe
   const view = useZoom(photo, subjectOf(photo, firstPerson)?.box);
   const [isFlipped, setIsFlipped] = useState(false);
   const [flaw, setFlaw] = useState<FlawCode>();
+  const [isExpanded, setIsExpanded] = useState(false);
+  const rival = rivalOf(photo, photos);
 
   return {
     ...view,
     photos,
     photo,
-    rival: rivalOf(photo, photos),
+    rival,
+    inView: isFlipped ? rival : photo,
     isFlipped,
+    isExpanded,
+    setIsExpanded,
     flaw,
     places: flaw ? placesOf(photo, flaw) : [],
 

@@ -3,13 +3,14 @@ import { logFailure } from '@/utils/logFailure';
 
 import type { Files } from '../types';
 import { ORIGINALS, THUMBNAILS } from './paths';
-import { listRecords, readRecord, type RecordKey } from './records';
+import { listRecords, readRecord } from './records';
 
 /** Room for about a hundred 12-megapixel photos. */
 const ORIGINALS_CAP_BYTES = 400 * 1024 * 1024;
 
-async function removeOrphans(files: Files, keys: RecordKey[]) {
-  const ids = new Set(keys.map(({ id }) => id));
+/** Deletes the files that no stored record names. */
+export async function removeOrphans(files: Files): Promise<void> {
+  const ids = new Set((await listRecords()).map(({ id }) => id));
   for (const folder of [THUMBNAILS, ORIGINALS]) {
     for (const id of await files.list(folder)) {
       if (!ids.has(id)) await files.remove(`${folder}/${id}`);
@@ -28,7 +29,9 @@ function copiesByWorth(newestFirst: Comparison[]): string[] {
   return [...new Set([...latest, ...chosen, ...losers])].map(({ assetUri }) => assetUri);
 }
 
-async function capOriginals(files: Files, keys: RecordKey[]) {
+/** Deletes copies of originals, the least wanted first, until they fit the cap. */
+export async function capOriginals(files: Files): Promise<void> {
+  const keys = await listRecords();
   const withCopies = new Set(await files.list(ORIGINALS));
   const records = await Promise.all(
     keys
@@ -42,11 +45,8 @@ async function capOriginals(files: Files, keys: RecordKey[]) {
     bytes += file.bytes;
     if (bytes > ORIGINALS_CAP_BYTES) await files.remove(path);
   }
-}
-
-/** Deletes the files that no record names, and the copies of originals that pass the cap. */
-export async function tidyKeptFiles(files: Files): Promise<void> {
-  const keys = await listRecords();
-  await removeOrphans(files, keys);
-  await capOriginals(files, keys);
+  // An empty folder would have its record read again each time.
+  for (const id of withCopies) {
+    if ((await files.list(`${ORIGINALS}/${id}`)).length === 0) await files.remove(`${ORIGINALS}/${id}`);
+  }
 }

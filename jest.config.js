@@ -1,0 +1,18 @@
+const phone = (platform) => ({
+  preset: `jest-expo/${platform}`,
+  roots: ['<rootDir>/src'],
+  resolver: 'react-native-worklets/jest/resolver',
+  setupFiles: ['react-native-gesture-handler/jestSetup'],
+  setupFilesAfterEnv: ['<rootDir>/test/phone/setup.ts'],
+});
+
+/** @type {import('jest').Config} */
+module.exports = {
+  projects: [
+    phone('ios'),
+    phone('android'),
+    { displayName: 'Node', roots: ['<rootDir>/contract', '<rootDir>/test/config'] },
+  ],
+  // A file's first test waits for Babel, which takes a while with a cold cache on two cores.
+  testTimeout: 60_000,
+};
