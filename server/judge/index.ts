@@ -4,6 +4,7 @@ import type { Measurements } from '../vision/measure';
 import { CAUSES } from './causes';
 import { BODY_CHECKS } from './checks/bodies';
 import { FACE_CHECKS } from './checks/faces';
+import { PORTRAIT_CHECKS } from './checks/portrait';
 import { SCENE_CHECKS } from './checks/scene';
 import { contentTypes } from './contentType';
 import { areNearDuplicates } from './flaws/nearDuplicate';
@@ -22,7 +23,7 @@ export interface Judgement extends Scores, Standing {
   unmetWant?: Want;
 }
 
-const CHECKS = [...FACE_CHECKS, ...BODY_CHECKS, ...SCENE_CHECKS];
+const CHECKS = [...FACE_CHECKS, ...PORTRAIT_CHECKS, ...BODY_CHECKS, ...SCENE_CHECKS];
 
 /** The share of its score that a photo keeps when it shows the wrong thing: a Great one falls to Shareable. */
 const UNMET_WANT_FACTOR = 0.8;

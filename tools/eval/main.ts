@@ -9,10 +9,11 @@ import { writeSheets, type Tile } from './sheet';
 import { BODY_SUITES } from './suites/bodies';
 import { ENHANCE_SUITES } from './suites/enhance';
 import { FACE_SUITES } from './suites/faces';
+import { PORTRAIT_SUITES } from './suites/portrait';
 import { SCENE_SUITES } from './suites/scene';
 import { formatRow, HEADING, reaches } from './table';
 
-const SUITES = [...FACE_SUITES, ...SCENE_SUITES, ...BODY_SUITES, ...ENHANCE_SUITES];
+const SUITES = [...FACE_SUITES, ...PORTRAIT_SUITES, ...SCENE_SUITES, ...BODY_SUITES, ...ENHANCE_SUITES];
 const SHEETS = 'out/eval';
 
 const { values, positionals } = parseArgs({

@@ -1,0 +1,3 @@
+import type { Check } from '../shot';
+
+export const PORTRAIT_CHECKS: Check[] = [];
