@@ -2,13 +2,14 @@ import type { PhotoHint } from '@winnow/contract';
 
 import { ramp } from '../../numbers';
 import type { Measurements } from '../../vision/measure';
-import type { Cast, Subject } from './cast';
+import type { PhotoPeople, Subject } from './types';
 import { matchPeople } from './match';
 
-export type { Cast, Subject } from './cast';
+export type { PhotoPeople, PhotoPeople as Cast, Subject } from './types';
+export { identifyPeople as castSet };
 
 /** Works out who is in each photo of a set. */
-export function castSet(photos: Measurements[], _hints: PhotoHint[]): Cast[] {
+export function identifyPeople(photos: Measurements[], _hints?: PhotoHint[]): PhotoPeople[] {
   const people = matchPeople(photos);
   return photos.map(({ faces }) => {
     const bystanders = faces.filter((face) => face.box.width < 0.45 * faces[0].box.width);

@@ -14,7 +14,7 @@ export interface Subject {
 }
 
 /** Who is in one photo. */
-export interface Cast {
+export interface PhotoPeople {
   /** The people that the photo is of, from left to right. */
   subjects: Subject[];
   /** Passers-by. Faces on posters and statues are in neither list. */
