@@ -1,3 +1,12 @@
+import { alignFingerprints } from '../scene/alignment';
 import type { Shot } from '../shot';
 
-export const areNearDuplicates = (a: Shot, b: Shot): boolean => a.hash === b.hash;
+/** Frames of one burst correlate above this. */
+const MIN_CORRELATION = 0.85;
+
+const listPeople = ({ cast }: Shot) => cast.subjects.map(({ person }) => person).join();
+
+export const areNearDuplicates = (first: Shot, second: Shot): boolean =>
+  first.hash === second.hash ||
+  (listPeople(first) === listPeople(second) &&
+    alignFingerprints(first.scene.fingerprint, second.scene.fingerprint).correlation >= MIN_CORRELATION);

@@ -1,43 +1,30 @@
-import { CELLS, columnOf, GRID, rowOf } from '../../grid';
 import type { Pixels } from '../image';
 
-/** A value for each cell of the grid, in levels of 0–255. */
-export interface Thumbnail {
-  red: Float32Array;
-  green: Float32Array;
-  blue: Float32Array;
-  luma: Float32Array;
-  /** The strength of edges and texture. A plain or smoothly shaded cell has none. */
-  detail: Float32Array;
-}
+/** Cells per side. A photo of any aspect ratio is stretched to this square. */
+export const THUMBNAIL_SIDE = 64;
 
-/** The preview's sides are multiples of the grid's. */
-export function thumbnailOf({ width, height, rgb }: Pixels): Thumbnail {
-  const [red, green, blue, luma, detail] = Array.from({ length: 5 }, () => new Float32Array(CELLS.length));
-  for (const cell of CELLS) {
-    const left = Math.max(1, (columnOf(cell) * width) / GRID);
-    const right = Math.min(width - 1, ((columnOf(cell) + 1) * width) / GRID);
-    const top = Math.max(1, (rowOf(cell) * height) / GRID);
-    const bottom = Math.min(height - 1, ((rowOf(cell) + 1) * height) / GRID);
-    let reds = 0;
-    let greens = 0;
-    let blues = 0;
-    let bends = 0;
-    for (let y = top; y < bottom; y++) {
-      for (let at = 3 * (y * width + left) + 1; at < 3 * (y * width + right); at += 3) {
-        reds += rgb[at - 1];
-        greens += rgb[at];
-        blues += rgb[at + 1];
-        const bend = rgb[at - 3] + rgb[at + 3] + rgb[at - 3 * width] + rgb[at + 3 * width] - 4 * rgb[at];
-        bends += bend * bend;
-      }
+/** Mean levels (0–255) per cell, in row-major order. */
+export type Thumbnail = Record<'red' | 'green' | 'blue' | 'luma', Float32Array>;
+
+export function createThumbnail({ width, height, rgb }: Pixels): Thumbnail {
+  const cellCount = THUMBNAIL_SIDE ** 2;
+  const [red, green, blue, luma, pixelCounts] = Array.from({ length: 5 }, () => new Float32Array(cellCount));
+  const columns = Uint8Array.from({ length: width }, (_, x) => (x * THUMBNAIL_SIDE) / width);
+  for (let y = 0, offset = 0; y < height; y++) {
+    const rowStart = Math.floor((y * THUMBNAIL_SIDE) / height) * THUMBNAIL_SIDE;
+    for (let x = 0; x < width; x++, offset += 3) {
+      const cell = rowStart + columns[x];
+      red[cell] += rgb[offset];
+      green[cell] += rgb[offset + 1];
+      blue[cell] += rgb[offset + 2];
+      pixelCounts[cell]++;
     }
-    const count = (right - left) * (bottom - top);
-    red[cell] = reds / count;
-    green[cell] = greens / count;
-    blue[cell] = blues / count;
-    luma[cell] = (0.299 * reds + 0.587 * greens + 0.114 * blues) / count;
-    detail[cell] = Math.sqrt(bends / count);
   }
-  return { red, green, blue, luma, detail };
+  for (let cell = 0; cell < cellCount; cell++) {
+    red[cell] /= pixelCounts[cell];
+    green[cell] /= pixelCounts[cell];
+    blue[cell] /= pixelCounts[cell];
+    luma[cell] = 0.299 * red[cell] + 0.587 * green[cell] + 0.114 * blue[cell];
+  }
+  return { red, green, blue, luma };
 }
