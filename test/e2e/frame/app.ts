@@ -53,10 +53,12 @@ export class App {
     await this.button(this.words.purpose.compare).click();
   }
 
-  /** From Home to Results. */
+  /** Navigates from Home to Results. Throws as soon as Analyzing shows an error. */
   async compare(photos: Photo[], purpose?: Purpose): Promise<void> {
     await this.startComparison(photos, purpose);
-    await this.button(this.words.results.shareWinner).waitFor({ timeout: 60_000 });
+    const retryButton = this.button(this.words.common.retry);
+    await this.button(this.words.results.shareWinner).or(retryButton).waitFor({ timeout: 60_000 });
+    if (await retryButton.isVisible()) throw new Error('The comparison failed: Analyzing shows Retry.');
   }
 
   /** Enters a test key, and ends on Home. */

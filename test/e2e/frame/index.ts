@@ -1,4 +1,5 @@
 import { test as base, expect } from '@playwright/test';
+import { writeFile } from 'node:fs/promises';
 
 import { startFakeServer, type FakeServer } from '../../fakeServer';
 import { App } from './app';
@@ -36,10 +37,16 @@ export const test = base.extend<TestFixtures, { realServer: () => Promise<RealSe
   },
 
   site: [
-    async ({ backend, fakeServer, realServer }, provide) => {
-      const site = await startSite((backend === 'real' ? await realServer() : fakeServer).url);
+    async ({ backend, fakeServer, realServer }, provide, testInfo) => {
+      const server = backend === 'real' ? await realServer() : fakeServer;
+      const site = await startSite(server.url);
       await provide(site);
       site.close();
+      if ('output' in server && testInfo.status !== testInfo.expectedStatus) {
+        const logPath = testInfo.outputPath('server.log');
+        await writeFile(logPath, server.output.join('\n'));
+        await testInfo.attach('server log', { path: logPath });
+      }
     },
     // In a fresh clone the real server first builds its models.
     { timeout: 600_000 },
