@@ -2,14 +2,12 @@ import { boxAround, type Point } from '../../geometry';
 import { quantile } from '../../numbers';
 import type { Image } from '../image';
 import { measureAppearance } from './appearance';
-import { measureExpression } from './expression';
 import { measureEyes } from './eyes';
 import type { Face } from './face';
 import { faceCentre, type Head } from './head';
 import { eyeCentre } from './landmarks';
-import { measureLight } from './light';
 import { lumaOf, skinPatches } from './patches';
-import { measureSharpness } from './sharpness';
+import { measurePortrait } from './portrait';
 
 const flat = ({ x, y }: Point): Point => ({ x, y });
 
@@ -29,9 +27,7 @@ export async function describeFace(image: Image, head: Head, confidence: number)
     },
     head: head.pose,
     eyes: measureEyes(image, head, quantile(lumaOf(image, skin.flat()), 0.6)),
-    expression: await measureExpression(image, head),
-    sharpness: measureSharpness(image, head),
-    light: measureLight(image, head, skin),
+    ...(await measurePortrait(image, head)),
     appearance: measureAppearance(image, head, skin),
   };
 }
