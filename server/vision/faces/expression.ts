@@ -4,8 +4,16 @@ import type { Image } from '../image';
 import { loadModel } from '../model';
 import { cutWindow } from '../window';
 import { brighten } from '../brighten';
-import type { Expression } from './face';
 import type { Head } from './head';
+
+export interface Expression {
+  /** 0 for a straight face, 0.5 where people begin to call it a smile, 1 for a beam. */
+  smile: number;
+  /** The gap between the lips, in eye spans. */
+  mouthGap: number;
+  /** Corner to corner, in eye spans. */
+  mouthWidth: number;
+}
 
 const model = await loadModel(EXPRESSION);
 const HAPPY = 3;

@@ -1,9 +1,21 @@
 import { mean, median, quantile, ramp } from '../../numbers';
 import type { Image } from '../image';
-import type { FaceLight } from './face';
 import type { Head } from './head';
 import { lumaOf, patchAt, visibleSides } from './patches';
 import { middle } from './vector';
+
+export interface FaceLight {
+  /** How far the face lacks light, whatever the colour of its skin: 0 is well lit, 1 is lost in the dark. */
+  underlit: number;
+  /** The luma, 0–255, of the whites of the eyes. It reads low where they are narrow, shut or tiny. */
+  whites: number;
+  /** The luma that nine tenths of the skin lie below. */
+  highlight: number;
+  /** The share of the skin that is burnt out to white. */
+  blown: number;
+  /** How much darker the dimmest part of the skin is than the brightest, 0–1. */
+  uneven: number;
+}
 
 export function whitesOfEyes(image: Image, head: Head): number {
   const eyes = visibleSides(head).map((side) => head.seen.sides[side]);
