@@ -1,4 +1,4 @@
-import { alignFingerprints } from '../scene/alignment';
+import { alignPhotos } from '../scene/alignment';
 import type { Shot } from '../shot';
 
 /** Frames of one burst correlate above this. */
@@ -8,5 +8,4 @@ const listPeople = ({ cast }: Shot) => cast.subjects.map(({ person }) => person)
 
 export const areNearDuplicates = (first: Shot, second: Shot): boolean =>
   first.hash === second.hash ||
-  (listPeople(first) === listPeople(second) &&
-    alignFingerprints(first.scene.fingerprint, second.scene.fingerprint).correlation >= MIN_CORRELATION);
+  (listPeople(first) === listPeople(second) && alignPhotos(first, second).correlation >= MIN_CORRELATION);

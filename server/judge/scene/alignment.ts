@@ -1,68 +1,133 @@
-import type { Box, Point } from '../../geometry';
-import type { Fingerprint } from '../../vision/scene/fingerprint';
-import { getGridSide, type SquareGrid } from '../../vision/scene/squareGrid';
+import { Matrix, solve } from 'ml-matrix';
 
-interface Match {
-  /** In cells, from the first grid to the second. */
-  offset: Point;
+import { dot } from '../../numbers';
+import type { Measurements } from '../../vision/measure';
+import { getGridSide, type SquareGrid } from '../../vision/scene/squareGrid';
+import {
+  composeTransforms,
+  IDENTITY_TRANSFORM,
+  invertTransform,
+  normaliseSize,
+  warpGrid,
+  type Mapping,
+} from './transform';
+
+export interface Alignment extends Mapping {
+  /** The normalised cross-correlation of the aligned medium fingerprints: 1 for identical photos. */
   correlation: number;
 }
 
-/** Added to the mean square of each grid, so that two uniform regions have a correlation of 0. */
+/** Added to the mean square of each grid, so that uniform photos and small overlaps have a low correlation. */
 const ENERGY_FLOOR = 0.002;
+/** In coarse cells: a quarter of the photo. */
+const SEARCH_RADIUS = 4;
+/** The fingerprint level of each refinement step. These recover a 10° rotation with a 20% zoom. */
+const REFINEMENT_LEVELS = [
+  'coarse',
+  'coarse',
+  'coarse',
+  'coarse',
+  'coarse',
+  'medium',
+  'medium',
+  'medium',
+] as const;
+/** Keeps the normal equations solvable, and the step small, along directions without texture. */
+const DAMPING = 1;
 
-/** The normalised cross-correlation of `region` in `first` with the same region of `second` moved by `offset`. */
-function correlateRegion(first: SquareGrid, second: SquareGrid, region: Box, offset: Point): number {
-  const side = getGridSide(first);
-  const left = Math.max(region.x, -offset.x);
-  const right = Math.min(region.x + region.width, side - offset.x);
-  const bottom = Math.min(region.y + region.height, side - offset.y);
-  const indexOffset = offset.y * side + offset.x;
+/** The normalised cross-correlation with `otherGrid` read at an offset in cells. Its NaN cells are skipped. */
+export function correlateGrids(
+  grid: SquareGrid,
+  otherGrid: SquareGrid,
+  columnOffset = 0,
+  rowOffset = 0,
+): number {
+  const side = getGridSide(grid);
   let product = 0;
-  let firstEnergy = ENERGY_FLOOR * region.width * region.height;
-  let secondEnergy = firstEnergy;
-  for (let row = Math.max(region.y, -offset.y); row < bottom; row++) {
-    for (let index = row * side + left; index < row * side + right; index++) {
-      const firstValue = first[index];
-      const secondValue = second[index + indexOffset];
-      product += firstValue * secondValue;
-      firstEnergy += firstValue * firstValue;
-      secondEnergy += secondValue * secondValue;
+  let energy = ENERGY_FLOOR * grid.length;
+  let otherEnergy = energy;
+  for (let row = Math.max(0, -rowOffset); row < Math.min(side, side - rowOffset); row++) {
+    const rowEnd = row * side + Math.min(side, side - columnOffset);
+    for (let cell = row * side + Math.max(0, -columnOffset); cell < rowEnd; cell++) {
+      const otherValue = otherGrid[cell + rowOffset * side + columnOffset];
+      if (Number.isNaN(otherValue)) continue;
+      product += grid[cell] * otherValue;
+      energy += grid[cell] * grid[cell];
+      otherEnergy += otherValue * otherValue;
     }
   }
-  return product / Math.sqrt(firstEnergy * secondEnergy);
+  return product / Math.sqrt(energy * otherEnergy);
 }
 
-function findBestMatch(
-  first: SquareGrid,
-  second: SquareGrid,
-  region: Box,
-  start: Point,
-  radius: number,
-): Match {
-  let best = { offset: start, correlation: 0 };
-  for (let y = start.y - radius; y <= start.y + radius; y++) {
-    for (let x = start.x - radius; x <= start.x + radius; x++) {
-      const correlation = correlateRegion(first, second, region, { x, y });
-      if (correlation > best.correlation) best = { offset: { x, y }, correlation };
+/** Exhaustive search for the best translation, in fractions of the photo's size. */
+function searchTranslation(grid: SquareGrid, otherGrid: SquareGrid) {
+  const side = getGridSide(grid);
+  let best = { x: 0, y: 0, score: 0 };
+  for (let rowOffset = -SEARCH_RADIUS; rowOffset <= SEARCH_RADIUS; rowOffset++) {
+    for (let columnOffset = -SEARCH_RADIUS; columnOffset <= SEARCH_RADIUS; columnOffset++) {
+      const x = columnOffset / side;
+      const y = rowOffset / side;
+      const overlapFraction = (1 - Math.abs(x)) * (1 - Math.abs(y));
+      const score = correlateGrids(grid, otherGrid, columnOffset, rowOffset) * Math.sqrt(overlapFraction);
+      if (score > best.score) best = { x, y, score };
     }
   }
   return best;
 }
 
-export function alignFingerprints(first: Fingerprint, second: Fingerprint): Match {
-  const { offset } = findBestMatch(
-    first.coarse,
-    second.coarse,
-    { x: 0, y: 0, width: 16, height: 16 },
-    { x: 0, y: 0 },
-    4,
-  );
-  return findBestMatch(
-    first.medium,
-    second.medium,
-    { x: 0, y: 0, width: 32, height: 32 },
-    { x: 2 * offset.x, y: 2 * offset.y },
-    1,
-  );
+/** One inverse-compositional Lucas–Kanade step. */
+function refineMapping(grid: SquareGrid, otherGrid: SquareGrid, mapping: Mapping): Mapping {
+  const side = getGridSide(grid);
+  const frame = normaliseSize(mapping.size);
+  const warped = warpGrid(otherGrid, mapping);
+  const [residuals, ...jacobian] = Array.from({ length: 5 }, () => new Float32Array(grid.length));
+  const [byScale, byAngle, byX, byY] = jacobian;
+  for (let row = 1; row < side - 1; row++) {
+    for (let column = 1; column < side - 1; column++) {
+      const cell = row * side + column;
+      if (Number.isNaN(warped[cell])) continue;
+      const x = ((column + 0.5) / side - 0.5) * frame.width;
+      const y = ((row + 0.5) / side - 0.5) * frame.height;
+      byX[cell] = ((grid[cell + 1] - grid[cell - 1]) * side) / (2 * frame.width);
+      byY[cell] = ((grid[cell + side] - grid[cell - side]) * side) / (2 * frame.height);
+      byScale[cell] = byX[cell] * x + byY[cell] * y;
+      byAngle[cell] = byY[cell] * x - byX[cell] * y;
+      residuals[cell] = grid[cell] - warped[cell];
+    }
+  }
+  const hessian = new Matrix(jacobian.map((first) => jacobian.map((second) => dot(first, second))));
+  const gradient = Matrix.columnVector(jacobian.map((derivatives) => dot(derivatives, residuals)));
+  const [logScale, angle, x, y] = solve(hessian.add(Matrix.eye(4, 4, DAMPING)), gradient).to1DArray();
+  const step = { scale: Math.exp(logScale), angle, x, y };
+  return { ...mapping, transform: composeTransforms(mapping.transform, step) };
+}
+
+function computeAlignment(photo: Measurements, other: Measurements) {
+  const [fingerprint, otherFingerprint] = [photo.scene.fingerprint, other.scene.fingerprint];
+  const frame = normaliseSize(photo);
+  const { x, y } = searchTranslation(fingerprint.coarse, otherFingerprint.coarse);
+  const transform = { ...IDENTITY_TRANSFORM, x: x * frame.width, y: y * frame.height };
+  let mapping: Mapping = { transform, size: photo, otherSize: other };
+  for (const level of REFINEMENT_LEVELS) {
+    mapping = refineMapping(fingerprint[level], otherFingerprint[level], mapping);
+  }
+  const correlation = correlateGrids(fingerprint.medium, warpGrid(otherFingerprint.medium, mapping));
+  return { transform: mapping.transform, correlation };
+}
+
+/** Many checks align the same pair. Entries are keyed by `scene` and are released with the request. */
+const alignmentCache = new WeakMap<object, WeakMap<object, ReturnType<typeof computeAlignment>>>();
+
+/** Registers `other` to `photo`. Swapping the arguments gives the inverse transform and the same correlation. */
+export function alignPhotos(photo: Measurements, other: Measurements): Alignment {
+  const sizes = { size: photo, otherSize: other };
+  if (photo.hash === other.hash) return { ...sizes, transform: IDENTITY_TRANSFORM, correlation: 1 };
+  if (photo.hash > other.hash) {
+    const { transform, correlation } = alignPhotos(other, photo);
+    return { ...sizes, transform: invertTransform(transform), correlation };
+  }
+  const alignments = alignmentCache.get(photo.scene) ?? new WeakMap();
+  const alignment = alignments.get(other.scene) ?? computeAlignment(photo, other);
+  alignmentCache.set(photo.scene, alignments.set(other.scene, alignment));
+  return { ...sizes, ...alignment };
 }

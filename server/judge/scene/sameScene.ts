@@ -1,10 +1,9 @@
 import type { Measurements } from '../../vision/measure';
-import { alignFingerprints } from './alignment';
+import { alignPhotos } from './alignment';
 
 /** Unrelated holiday scenes correlate below this. */
 const MIN_CORRELATION = 0.5;
 
 /** Whether two photos show the same view, at any exposure or sharpness. It does not compare the people in them. */
 export const isSameScene = (first: Measurements, second: Measurements): boolean =>
-  first.hash === second.hash ||
-  alignFingerprints(first.scene.fingerprint, second.scene.fingerprint).correlation >= MIN_CORRELATION;
+  first.hash === second.hash || alignPhotos(first, second).correlation >= MIN_CORRELATION;

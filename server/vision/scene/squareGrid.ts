@@ -1,7 +1,7 @@
 /** One value per cell of a square grid, in row-major order. */
 export type SquareGrid = Float32Array;
 
-export const getGridSide = (grid: ArrayLike<number>): number => Math.sqrt(grid.length);
+export const getGridSide = (grid: ArrayLike<number>): number => Math.sqrt(grid.length) | 0;
 
 /** Averages each 2×2 block of cells. */
 export function downsampleGrid(grid: SquareGrid): SquareGrid {
