@@ -2,35 +2,25 @@ import { distance, midpoint, type Point } from '../../geometry';
 import { degrees } from '../../numbers';
 import type { Joint, Side, Skeleton } from '../../vision/bodies';
 
-/** Nine in ten joints that people can mark get at least this, and one in five of those that they cannot. */
-const SEEN = 0.25;
+/** Keypoints that are hidden or far outside the frame mostly score below this. */
+const MIN_JOINT_CONFIDENCE = 0.25;
 
-export const areSeen = (...joints: Joint[]): boolean => joints.every(({ confidence }) => confidence >= SEEN);
+export const areVisible = (...joints: Joint[]): boolean =>
+  joints.every(({ confidence }) => confidence >= MIN_JOINT_CONFIDENCE);
 
-/** The point between the left and the right one. */
-export const between = ({ sides: [left, right] }: Skeleton, joint: keyof Side): Point =>
+/** The midpoint of the left and the right `joint`. */
+export const getMidpoint = ({ sides: [left, right] }: Skeleton, joint: keyof Side): Point =>
   midpoint(left[joint], right[joint]);
 
-/** In faces: about 2 from the front, and under 1 from the side. */
-export const shoulderSpan = ({ sides: [left, right], head }: Skeleton): number =>
-  distance(left.shoulder, right.shoulder) / head.width;
+export const computeTorsoLength = (skeleton: Skeleton): number =>
+  Math.max(1, distance(getMidpoint(skeleton, 'shoulder'), getMidpoint(skeleton, 'hip')));
 
-/** Degrees from hanging straight down: 90 is level, and 180 straight up. */
-export const swing = (from: Point, to: Point): number =>
-  degrees(Math.atan2(Math.abs(to.x - from.x), to.y - from.y));
+/** The direction from `start` to `end` in degrees: 0 is straight down, 90 horizontal and 180 straight up. */
+export const computeElevation = (start: Point, end: Point): number =>
+  degrees(Math.atan2(Math.abs(end.x - start.x), end.y - start.y));
 
-/** Degrees by which the line through two points is off level. */
-export const slope = (a: Point, b: Point): number => Math.abs(90 - swing(a, b));
-
-/**
- * How high the head is carried above the shoulders, in faces, less a part of how far it juts out.
- * About 1 when upright, and under 0.5 when hunched.
- */
-export function carriage(skeleton: Skeleton): number {
-  const { nose, head } = skeleton;
-  const shoulders = between(skeleton, 'shoulder');
-  const height = (shoulders.y - midpoint(nose, between(skeleton, 'ear')).y) / head.width;
-  // In an upright profile the nose is already this far ahead of the shoulders.
-  const jut = Math.max(0, Math.abs(nose.x - shoulders.x) / head.width - 0.4);
-  return height - 0.35 * jut;
+/** The point `length` pixels past the wrist, in line with the forearm. */
+export function extendForearm({ elbow, wrist }: Side, length: number): Point {
+  const ratio = length / Math.max(1, distance(elbow, wrist));
+  return { x: wrist.x + (wrist.x - elbow.x) * ratio, y: wrist.y + (wrist.y - elbow.y) * ratio };
 }

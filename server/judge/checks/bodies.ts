@@ -1,26 +1,33 @@
-import { clenchedHand, handOverFace, splayedHand } from '../flaws/awkwardHands';
-import { clutteredBackground } from '../flaws/clutteredBackground';
-import { cutFoot, cutHand } from '../flaws/croppedLimbs';
-import { objectFromHead } from '../flaws/objectFromHead';
-import { slouch, stiffPose } from '../flaws/posture';
-import { stranger } from '../flaws/stranger';
-import { bodyPartial } from '../qualities/bodyPartial';
-import { busyBackground } from '../qualities/busyBackground';
-import { uneasyPose } from '../qualities/uneasyPose';
-import type { Check } from '../shot';
+import { checkClenchedHands, checkHandOverFace, checkSplayedHands } from '../flaws/awkwardHands';
+import { checkClutteredBackground } from '../flaws/clutteredBackground';
+import { checkCutFeet, checkCutHands } from '../flaws/croppedLimbs';
+import { checkObjectFromHead } from '../flaws/objectFromHead';
+import { checkSlouch, checkStiffness } from '../flaws/posture';
+import { checkStrangers } from '../flaws/stranger';
+import { checkBodyPartial } from '../qualities/bodyPartial';
+import { checkBusyBackground } from '../qualities/busyBackground';
+import { checkUneasyPose } from '../qualities/uneasyPose';
+import { showsPeople, type Check } from '../shot';
 
-export const BODY_CHECKS: Check[] = [
-  slouch,
-  stiffPose,
-  handOverFace,
-  clenchedHand,
-  splayedHand,
-  cutFoot,
-  cutHand,
-  uneasyPose,
-  bodyPartial,
-  clutteredBackground,
-  objectFromHead,
-  stranger,
-  busyBackground,
+const CHECKS: Check[] = [
+  checkSlouch,
+  checkStiffness,
+  checkHandOverFace,
+  checkClenchedHands,
+  checkSplayedHands,
+  checkCutFeet,
+  checkCutHands,
+  checkUneasyPose,
+  checkBodyPartial,
+  checkClutteredBackground,
+  checkObjectFromHead,
+  checkStrangers,
+  checkBusyBackground,
 ];
+
+const checkPoseAndBackground: Check = (shot, set) => {
+  if (!showsPeople(shot)) return [];
+  return CHECKS.flatMap((check) => check(shot, set));
+};
+
+export const BODY_CHECKS: Check[] = [checkPoseAndBackground];

@@ -1,96 +1,137 @@
 import { area, boxAround, distance, intersection, type Point } from '../../geometry';
-import { maxBy, mean, ramp } from '../../numbers';
-import type { Hand, Side } from '../../vision/bodies';
-import { areSeen, swing } from '../bodies/anatomy';
-import type { Poser } from '../bodies/posers';
-import { personFlaw, type Sign } from '../bodies/steady';
+import { ramp } from '../../numbers';
+import type { Hand, Side, Skeleton } from '../../vision/bodies';
+import { areVisible, computeElevation, extendForearm } from '../bodies/anatomy';
+import { createSubjectCheck, selectStrongest, type Detection, type Range } from '../bodies/detection';
+import type { BodySubject } from '../bodies/subjects';
 import type { Shot } from '../shot';
 
-/** In faces: the hand's own wrist point and the pose model's agree to within this. */
-const SAME_WRIST = 0.6;
-/** Nothing larger than this many hands is held in one. A racket is about 15. */
-const LARGEST_HELD = 30;
+const OVER_FACE_POINTS = 50;
+const FINGER_POINTS = 20;
 
-const strongest = (signs: Sign[]) => maxBy(signs, ({ evidence }) => evidence);
+/** The hand model scores real hands above 0.9, and a face that it mistakes for a hand up to 0.8. */
+const HAND_CONFIDENCE: Range = [0.75, 0.92];
+/** The face detector scores an unobstructed face near 0.9, and a partly covered one below 0.8. */
+const COVERED_FACE_CONFIDENCE: Range = [0.85, 0.75];
 
-function featuresOf({ face, skeleton }: Poser): Point[] {
+// Distances are in face widths.
+/** From the hand's landmarks to the nearest of the eyes, nose and mouth. The chin is 0.25 from the mouth. */
+const FINGER_TO_FEATURE: Range = [0.22, 0.12];
+/** Subtracted from that distance when the face detector's confidence also indicates a covered face. */
+const COVERED_FACE_MARGIN = 0.08;
+const WRIST_TO_PALM = 0.4;
+const PALM_TO_NOSE: Range = [0.5, 0.28];
+/** The hand model and the pose model locate the same wrist to within this. */
+const MAX_WRIST_OFFSET = 0.6;
+/** Between the wrists. Below the range, the hands are clasped. */
+const WRIST_SEPARATION: Range = [1, 1.5];
+/** From the wrist to the hip or knee. Below the range, the hand rests there. */
+const WRIST_TO_BODY: Range = [0.8, 1.3];
+
+/** The largest object that a hand holds, in hand areas. A racket is about 15. */
+const MAX_HELD_AREA = 30;
+/** `Hand.reach` is about 0.8 for a curled finger and 1.9 for a straight one. */
+const CURLED_REACH: Range = [1.1, 0.85];
+const STRAIGHT_REACH: Range = [1.35, 1.6];
+/** Degrees. A relaxed open hand spreads by up to about 30. */
+const SPLAYED_SPREAD: Range = [28, 44];
+/** Forearm elevations in degrees. A raised fist is a cheer, and an upright open hand is a wave. */
+const HANGING_FOREARM: Range = [40, 25];
+const NON_WAVING_FOREARM: Range = [135, 115];
+
+function listFacialFeatures({ face, skeleton }: BodySubject): Point[] {
   if (face) return [...face.points.eyes, face.points.nose, face.points.mouth];
   return skeleton ? [skeleton.nose, ...skeleton.sides.map(({ eye }) => eye)] : [];
 }
 
-/** On the eyes, nose or mouth. A hand under the chin, in the hair or beside the cheek is a pose. */
-export const handOverFace = personFlaw('hand_over_face', 50, (poser, { bodies }) => {
-  const { head, skeleton } = poser;
-  const features = featuresOf(poser);
-  const gapTo = (point: Point) =>
-    Math.min(...features.map((feature) => distance(feature, point))) / head.width;
-  const byFingers = bodies.hands.map(({ points, box }) => {
-    // One fingertip near an eye is a peace sign, so it takes three points.
-    const [, , third] = points.map(gapTo).sort((a, b) => a - b);
-    return { evidence: ramp(third, 0.22, 0.12), box };
-  });
-  // A hand in motion is a smear with no fingers, but its wrist still tells.
-  const byWrists = (skeleton?.sides ?? [])
-    .filter(({ elbow, wrist }) => areSeen(elbow, wrist) && wrist.y < elbow.y)
-    .map(({ elbow, wrist }) => {
-      const ahead = (0.4 * head.width) / distance(elbow, wrist);
-      const palm = { x: wrist.x + (wrist.x - elbow.x) * ahead, y: wrist.y + (wrist.y - elbow.y) * ahead };
-      const offCentre = skeleton ? distance(palm, skeleton.nose) / head.width : 1;
-      return { evidence: ramp(offCentre, 0.42, 0.22), box: boxAround(palm, head.width) };
-    });
-  return strongest([...byFingers, ...byWrists]);
-});
+function detectFingersOverFace({ points, box, confidence }: Hand, subject: BodySubject): Detection {
+  const features = listFacialFeatures(subject);
+  // One fingertip near an eye is a peace sign, so the third nearest landmark decides.
+  const [, , thirdDistance] = points
+    .map((point) => Math.min(...features.map((feature) => distance(feature, point))) / subject.head.width)
+    .sort((first, second) => first - second);
+  const margin = COVERED_FACE_MARGIN * ramp(subject.face?.confidence ?? 0, ...COVERED_FACE_CONFIDENCE);
+  return {
+    evidence: Math.min(
+      ramp(thirdDistance - margin, ...FINGER_TO_FEATURE),
+      ramp(confidence, ...HAND_CONFIDENCE),
+    ),
+    box,
+  };
+}
 
-const holdsSomething = ({ box }: Hand, { scene }: Shot) =>
+/** The hand model misses a motion-blurred hand, but the pose model still locates its wrist. */
+function detectPalmsOverFace({ sides, head, nose }: Skeleton): Detection[] {
+  return sides
+    .filter(({ elbow, wrist }) => areVisible(elbow, wrist) && wrist.y < elbow.y)
+    .map((arm) => {
+      const palm = extendForearm(arm, WRIST_TO_PALM * head.width);
+      return {
+        evidence: ramp(distance(palm, nose) / head.width, ...PALM_TO_NOSE),
+        box: boxAround(palm, head.width),
+      };
+    });
+}
+
+/** A hand on the eyes, nose or mouth. A hand under the chin, in the hair or beside the cheek is a pose. */
+export const checkHandOverFace = createSubjectCheck(
+  'hand_over_face',
+  OVER_FACE_POINTS,
+  (subject, { bodies }) =>
+    selectStrongest([
+      ...bodies.hands.map((hand) => detectFingersOverFace(hand, subject)),
+      ...(subject.skeleton ? detectPalmsOverFace(subject.skeleton) : []),
+    ]),
+);
+
+const isHoldingObject = ({ box }: Hand, { scene }: Shot) =>
   scene.objects.some(
-    (thing) =>
-      thing.kind !== 'person' &&
-      area(thing.box) < LARGEST_HELD * area(box) &&
-      area(intersection(thing.box, box)) > 0,
+    (object) =>
+      object.kind !== 'person' &&
+      area(object.box) < MAX_HELD_AREA * area(box) &&
+      area(intersection(object.box, box)) > 0,
   );
 
-/** Rates each of a person's empty hands, with the arm that it is on and the other arm. */
-const emptyHands =
-  (rate: (hand: Hand, arm: Side, other: Side, faceWidth: number) => number) =>
-  ({ skeleton, head }: Poser, shot: Shot) =>
-    strongest(
-      (skeleton?.sides ?? []).flatMap((arm, i, arms) =>
-        shot.bodies.hands
-          .filter(
-            (hand) =>
-              distance(hand.points[0], arm.wrist) < SAME_WRIST * head.width && !holdsSomething(hand, shot),
-          )
-          .map((hand) => ({
-            evidence: Math.min(ramp(hand.confidence, 0.7, 0.9), rate(hand, arm, arms[1 - i], head.width)),
-            box: hand.box,
-          })),
-      ),
-    );
+/** Each detected hand of `subject`, with its arm and the opposite arm. */
+const listHands = (
+  { skeleton, head }: BodySubject,
+  { bodies }: Shot,
+): { hand: Hand; arm: Side; oppositeArm: Side }[] =>
+  (skeleton?.sides ?? []).flatMap((arm, index, arms) =>
+    bodies.hands
+      .filter(({ points: [wrist] }) => distance(wrist, arm.wrist) < MAX_WRIST_OFFSET * head.width)
+      .map((hand) => ({ hand, arm, oppositeArm: arms[1 - index] })),
+  );
 
-/** A fist at the end of a hanging arm. Raised it is a cheer, and with the other hand it is a clasp. */
-export const clenchedHand = personFlaw(
-  'hand_clenched',
-  20,
-  emptyHands(({ reach }, { elbow, wrist }, other, faceWidth) =>
-    Math.min(
-      ramp(Math.max(...reach), 1.1, 0.85),
-      ramp(swing(elbow, wrist), 40, 25),
-      ramp(distance(wrist, other.wrist) / faceWidth, 1, 1.5),
-    ),
+/** An empty fist at the end of a hanging arm. */
+export const checkClenchedHands = createSubjectCheck('hand_clenched', FINGER_POINTS, (subject, shot) =>
+  selectStrongest(
+    listHands(subject, shot)
+      .filter(({ hand }) => !isHoldingObject(hand, shot))
+      .map(({ hand, arm, oppositeArm }) => ({
+        box: hand.box,
+        evidence: Math.min(
+          ramp(hand.confidence, ...HAND_CONFIDENCE),
+          ramp(Math.max(...hand.reach), ...CURLED_REACH),
+          ramp(computeElevation(arm.elbow, arm.wrist), ...HANGING_FOREARM),
+          ramp(distance(arm.wrist, oppositeArm.wrist) / subject.head.width, ...WRIST_SEPARATION),
+        ),
+      })),
   ),
 );
 
-/** Straight, spread fingers in mid-air. Upright they are a wave, and on a hip or a knee they are at rest. */
-export const splayedHand = personFlaw(
-  'hand_splayed',
-  20,
-  emptyHands(({ reach, spread, points }, { elbow, wrist, hip, knee }, _, faceWidth) =>
-    Math.min(
-      ramp(mean(reach), 1.5, 1.7),
-      ramp(Math.min(...reach), 1.3, 1.5),
-      ramp(spread, 27, 42),
-      ramp(swing(elbow, wrist), 135, 115),
-      ramp(Math.min(distance(points[9], hip), distance(points[9], knee)) / faceWidth, 0.8, 1.3),
-    ),
+/** Straight, spread fingers in mid-air. */
+export const checkSplayedHands = createSubjectCheck('hand_splayed', FINGER_POINTS, (subject, shot) =>
+  selectStrongest(
+    listHands(subject, shot).map(({ hand, arm: { elbow, wrist, hip, knee } }) => ({
+      box: hand.box,
+      evidence: Math.min(
+        ramp(hand.confidence, ...HAND_CONFIDENCE),
+        ramp(Math.min(...hand.reach), ...STRAIGHT_REACH),
+        ramp(hand.spread, ...SPLAYED_SPREAD),
+        ramp(computeElevation(elbow, wrist), ...NON_WAVING_FOREARM),
+        ramp(Math.min(distance(wrist, hip), distance(wrist, knee)) / subject.head.width, ...WRIST_TO_BODY),
+      ),
+    })),
   ),
 );

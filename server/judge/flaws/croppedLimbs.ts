@@ -1,63 +1,113 @@
 import { boundsOf, distance, padded, type Point, type Size } from '../../geometry';
-import { maxBy, ramp } from '../../numbers';
-import type { Side } from '../../vision/bodies';
-import { areSeen } from '../bodies/anatomy';
-import { posersOf, type Poser } from '../bodies/posers';
-import { personFlaw, type Sign } from '../bodies/steady';
-import type { Shot } from '../shot';
+import { maxBy, mean, ramp } from '../../numbers';
+import type { Side, Skeleton } from '../../vision/bodies';
+import { areVisible, computeTorsoLength, extendForearm } from '../bodies/anatomy';
+import {
+  createSubjectCheck,
+  EVIDENCE_THRESHOLD,
+  selectStrongest,
+  type Detection,
+  type Range,
+} from '../bodies/detection';
+import { listRetakes } from '../bodies/retakes';
+import { listBodySubjects, type BodySubject } from '../bodies/subjects';
+import type { Check, Shot } from '../shot';
 
-const roomAround = ({ x, y }: Point, { width, height }: Size) => Math.min(x, y, width - x, height - y);
+const FOOT_POINTS = 24;
+const HAND_POINTS = 20;
+/** Larger groups are routinely framed through the shins or hands, so only a cut near the ankles counts there. */
+const MAX_PORTRAIT_SUBJECTS = 2;
 
-/** Where the person's outline meets the frame, nearest to a point. */
-const exitNear = (point: Point, { bodies }: Shot) => maxBy(bodies.exits, (exit) => -distance(exit, point));
+// Lengths are in torso lengths. In COCO's annotations a thigh or a shin is about 0.75, and a forearm 0.45.
+/** Leg length inside the frame. A cut above the knee is an ordinary portrait. */
+const PORTRAIT_LEG_LENGTH: Range = [0.58, 0.78];
+const GROUP_LEG_LENGTH: Range = [1.1, 1.4];
+/** From the ankle to where the body leaves the frame. A foot extends about 0.2 past the ankle. */
+const ANKLE_TO_EDGE: Range = [0.24, 0.14];
+/** The same from the knee, for an ankle that is not visible. */
+const KNEE_TO_EDGE: Range = [1, 0.8];
+/** From the elbow to the frame edge. A cut nearer to the elbow is an ordinary portrait or selfie. */
+const ELBOW_TO_EDGE: Range = [0.26, 0.4];
+const WRIST_TO_EDGE: Range = [0.2, 0.1];
+const HAND_LENGTH = 0.28;
+/** The fraction of the hand that lies outside the frame. */
+const HAND_FRACTION_OUTSIDE: Range = [0.35, 0.65];
 
-const worseSide =
-  (read: (side: Side, faceWidth: number, shot: Shot) => Sign | undefined) =>
-  ({ skeleton, head }: Poser, shot: Shot) =>
-    maxBy(
-      skeleton?.sides.flatMap((side) => read(side, head.width, shot) ?? []) ?? [],
-      ({ evidence }) => evidence,
-    );
+/** Handheld retakes show the same length of body to within this fraction. */
+const FRAMING_TOLERANCE = 0.25;
 
-/** The frame ends between the knee and the sole. Above the knee it is an ordinary portrait. */
-export const cutFoot = personFlaw(
-  'foot_cut',
-  24,
-  worseSide(({ shoulder, hip, knee, ankle }, faceWidth, shot) => {
-    const exit = exitNear(areSeen(ankle) ? ankle : knee, shot);
-    if (!exit || !areSeen(hip, knee)) return undefined;
-    const thigh = distance(hip, knee) || 1;
-    // A row of people is often framed at the knees, so there the cut must be lower.
-    const lowest = posersOf(shot).length > 2 ? 0.45 : -0.15;
-    const evidence = Math.min(
-      // Of a knee just outside the frame, the model guesses one at the edge, on too short a thigh.
-      ramp((thigh + roomAround(knee, shot)) / distance(shoulder, hip), 0.45, 0.65),
-      ramp(distance(knee, exit) / thigh, lowest, lowest + 0.2),
-      // A foot takes up a fifth of a thigh's length below the ankle.
-      areSeen(ankle)
-        ? ramp(distance(ankle, exit) / thigh, 0.3, 0.15)
-        : ramp(distance(knee, exit) / thigh, 1.2, 0.9),
-    );
-    return { evidence, box: padded(boundsOf([knee, exit]), faceWidth / 2) };
-  }),
-);
+/** Negative for a point outside the frame. */
+const computeEdgeDistance = ({ x, y }: Point, { width, height }: Size) =>
+  Math.min(x, y, width - x, height - y);
 
-/** The whole forearm shows, and the hand does not. An arm that leaves nearer the elbow is an ordinary portrait or selfie. */
-export const cutHand = personFlaw(
-  'hand_cut',
-  20,
-  worseSide(({ shoulder, elbow, wrist }, faceWidth, shot) => {
-    const exit = exitNear(wrist, shot);
-    if (!exit || !areSeen(shoulder, elbow, wrist)) return undefined;
-    const forearm = distance(elbow, wrist) || 1;
-    // The knuckles lie a third of a forearm past the wrist.
-    const knuckles = { x: wrist.x + (wrist.x - elbow.x) / 3, y: wrist.y + (wrist.y - elbow.y) / 3 };
-    const evidence = Math.min(
-      ramp(elbow.confidence, 0.3, 0.5),
-      ramp(forearm / Math.max(distance(shoulder, elbow), faceWidth), 0.6, 0.8),
-      ramp(roomAround(knuckles, shot) / forearm, 0, -0.15),
-      ramp(distance(wrist, exit) / forearm, 0.5, 0.3),
-    );
-    return { evidence, box: padded(boundsOf([wrist, exit]), faceWidth / 2) };
-  }),
+const findNearestExit = (point: Point, { bodies }: Shot) =>
+  maxBy(bodies.exits, (exit) => -distance(exit, point));
+
+function detectCutFoot({ hip, knee, ankle }: Side, skeleton: Skeleton, shot: Shot): Detection | undefined {
+  const lowestJoint = areVisible(ankle) ? ankle : knee;
+  const exit = findNearestExit(lowestJoint, shot);
+  if (!exit || !areVisible(hip, knee)) return undefined;
+  const torsoLength = computeTorsoLength(skeleton);
+  const legLength = (distance(hip, knee) + computeEdgeDistance(knee, shot)) / torsoLength;
+  const isGroup = listBodySubjects(shot).length > MAX_PORTRAIT_SUBJECTS;
+  const evidence = Math.min(
+    ramp(legLength, ...(isGroup ? GROUP_LEG_LENGTH : PORTRAIT_LEG_LENGTH)),
+    ramp(distance(lowestJoint, exit) / torsoLength, ...(areVisible(ankle) ? ANKLE_TO_EDGE : KNEE_TO_EDGE)),
+  );
+  return { evidence, box: padded(boundsOf([knee, exit]), skeleton.head.width / 2) };
+}
+
+function detectCutHand(arm: Side, skeleton: Skeleton, shot: Shot): Detection | undefined {
+  const { shoulder, elbow, wrist } = arm;
+  const exit = findNearestExit(wrist, shot);
+  if (!exit || !areVisible(shoulder, elbow, wrist)) return undefined;
+  const torsoLength = computeTorsoLength(skeleton);
+  const handLength = HAND_LENGTH * torsoLength;
+  const evidence = Math.min(
+    ramp(computeEdgeDistance(elbow, shot) / torsoLength, ...ELBOW_TO_EDGE),
+    ramp(distance(wrist, exit) / torsoLength, ...WRIST_TO_EDGE),
+    ramp(-computeEdgeDistance(extendForearm(arm, handLength), shot) / handLength, ...HAND_FRACTION_OUTSIDE),
+  );
+  return { evidence, box: padded(boundsOf([wrist, exit]), skeleton.head.width / 2) };
+}
+
+const detectOnEitherSide = (detectCut: typeof detectCutFoot, { skeleton }: BodySubject, shot: Shot) =>
+  skeleton && selectStrongest(skeleton.sides.flatMap((side) => detectCut(side, skeleton, shot) ?? []));
+
+/** In a portrait one cut foot is enough. In a group the frame must cut most subjects' feet. */
+function computeFootEvidence(shot: Shot): number {
+  const evidence = listBodySubjects(shot).map(
+    (subject) => detectOnEitherSide(detectCutFoot, subject, shot)?.evidence ?? 0,
+  );
+  return evidence.length > MAX_PORTRAIT_SUBJECTS ? mean(evidence) : Math.max(0, ...evidence);
+}
+
+/** The distance from the heads to the bottom edge, in head heights. */
+const computeFramedLength = (shot: Shot) =>
+  mean(listBodySubjects(shot).map(({ head }) => (shot.height - head.y) / head.height));
+
+const hasBottomExit = ({ bodies, height }: Shot) => bodies.exits.some(({ y }) => y > 0.98 * height);
+
+const hasSameFraming = (first: Shot, second: Shot) =>
+  hasBottomExit(first) === hasBottomExit(second) &&
+  Math.abs(Math.log(computeFramedLength(first) / computeFramedLength(second))) <= FRAMING_TOLERANCE;
+
+/** Feet stay in place during a burst, so all retakes with the same framing get the same result. */
+export const checkCutFeet: Check = (shot, set) => {
+  const [strongest] = listBodySubjects(shot)
+    .flatMap((subject) => {
+      const detection = detectOnEitherSide(detectCutFoot, subject, shot);
+      return detection ? { ...detection, person: subject.person } : [];
+    })
+    .sort((first, second) => second.evidence - first.evidence);
+  const frames = listRetakes(shot, set).filter((frame) => frame === shot || hasSameFraming(frame, shot));
+  return mean(frames.map(computeFootEvidence)) >= EVIDENCE_THRESHOLD
+    ? [{ cause: 'foot_cut', points: FOOT_POINTS, box: strongest?.box, person: strongest?.person }]
+    : [];
+};
+
+export const checkCutHands = createSubjectCheck('hand_cut', HAND_POINTS, (subject, shot) =>
+  listBodySubjects(shot).length > MAX_PORTRAIT_SUBJECTS
+    ? undefined
+    : detectOnEitherSide(detectCutHand, subject, shot),
 );

@@ -1,99 +1,94 @@
-import { area, boundsOf, centre, contains, corners, overlap, shareInside, type Box } from '../../geometry';
-import { median, ramp } from '../../numbers';
+import { area, centre, contains, shareInside, type Box } from '../../geometry';
+import { ramp } from '../../numbers';
 import type { Figure } from '../../vision/bodies';
 import type { Face } from '../../vision/faces';
 import type { ObjectKind } from '../../vision/scene';
-import { FLAGGED, steadied, takesOf, type Sign } from '../bodies/steady';
-import { showsPeople, type Check, type Shot } from '../shot';
+import { isCompanion } from '../bodies/companions';
+import {
+  EVIDENCE_THRESHOLD,
+  isConfirmed,
+  selectStrongest,
+  type Detection,
+  type Range,
+} from '../bodies/detection';
+import { listRetakes } from '../bodies/retakes';
+import type { Check, Shot } from '../shot';
 
-const SHOW_PICTURES: ObjectKind[] = ['tv', 'laptop', 'book', 'cell phone'];
-/** A companion's head or height is at least this share of the subjects', and they stand within this many faces. */
-const PEER_SHARE = 0.65;
-const PEER_GAP = 2.5;
+/** A stranger costs the base points, plus up to `SIZE_POINTS` across `PROMINENT_SIZE`. */
+const BASE_POINTS = 26;
+const SIZE_POINTS = 16;
 
-const peopleIn = ({ scene }: Shot) =>
-  scene.objects.filter(({ kind }) => kind === 'person').map(({ box }) => box);
+// Sizes are the square root of the fraction of the photo that a box covers.
+const PROMINENT_SIZE: Range = [0.1, 0.5];
+/** Below these, a person is part of the scenery: about 70 px tall, or a 15 px face, in a 768 px photo. */
+const BODY_SIZE: Range = [0.08, 0.13];
+const FACE_SIZE: Range = [0.015, 0.03];
+/** The face detector's false positives on machinery and foliage score below this range. */
+const FACE_CONFIDENCE: Range = [0.55, 0.75];
+/** The sum of the object detector's and the pose model's confidence. Coats and shadows convince only the first. */
+const BODY_CONFIDENCE: Range = [0.55, 0.75];
+/** `Figure.crispness`. A person who is defocused beyond this does not draw attention. */
+const BODY_SHARPNESS: Range = [0.2, 0.35];
 
-const bodyOf = (face: Face, shot: Shot): Box =>
-  peopleIn(shot).find((box) => contains(box, centre(face.box))) ?? face.box;
+const DISPLAYS: ObjectKind[] = ['tv', 'laptop', 'book', 'cell phone'];
+const MIN_FRACTION_IN_DISPLAY = 0.8;
 
-/** On a screen, or with a face that is known to be a poster's or a statue's. */
-function isPicture({ box }: Figure, { faces, cast, scene }: Shot): boolean {
-  const living = [...cast.bystanders, ...cast.subjects.map(({ face }) => face)];
+const computeRelativeSize = (box: Box, shot: Shot) => Math.sqrt(area(box) / area(shot));
+
+/** Whether the figure is on a display, or has a face that was classified as a poster's or a statue's. */
+function isDepiction({ box }: Figure, { faces, cast, scene }: Shot): boolean {
+  const realFaces = [...cast.bystanders, ...cast.subjects.map(({ face }) => face)];
   return (
-    faces.some((face) => !living.includes(face) && contains(box, centre(face.box))) ||
-    scene.objects.some((thing) => SHOW_PICTURES.includes(thing.kind) && shareInside(box, thing.box) > 0.8)
+    faces.some((face) => !realFaces.includes(face) && contains(box, centre(face.box))) ||
+    scene.objects.some(
+      (object) => DISPLAYS.includes(object.kind) && shareInside(box, object.box) > MIN_FRACTION_IN_DISPLAY,
+    )
   );
 }
 
-/** One of the group with their face hidden: as large as the others, and beside them. */
-function standsWithSubjects({ box, skeleton }: Figure, shot: Shot): boolean {
-  const faceWidth = median(shot.cast.subjects.map(({ face }) => face.box.width));
-  const bodies = shot.cast.subjects.map(({ face }) => bodyOf(face, shot));
-  const group = boundsOf(bodies.flatMap(corners));
-  const gap = Math.max(group.x - box.x - box.width, box.x - group.x - group.width);
-  const size = Math.max(
-    box.height / median(bodies.map(({ height }) => height)),
-    (skeleton?.head.width ?? 0) / faceWidth,
-  );
-  return size >= PEER_SHARE && gap <= PEER_GAP * faceWidth;
-}
+const detectByFace = ({ box, confidence }: Face, shot: Shot): Detection => ({
+  box,
+  evidence: Math.min(
+    ramp(computeRelativeSize(box, shot), ...FACE_SIZE),
+    ramp(confidence, ...FACE_CONFIDENCE),
+  ),
+});
 
-/** Whoever is a subject in another take belongs, and whoever is gone from all the others was passing. */
-function belongs(figure: Figure, shot: Shot, others: Shot[]): boolean {
-  const isThere = (box: Box) => overlap(box, figure.box) > 0.3;
-  const isMissingSubject = others.some((take) =>
-    take.cast.subjects.some(
-      ({ person, face }) => shot.cast.missing.includes(person) && isThere(bodyOf(face, take)),
-    ),
-  );
-  const isPassing =
-    others.length > 0 &&
-    shot.cast.missing.length === 0 &&
-    !others.some((take) => peopleIn(take).some(isThere));
-  return isMissingSubject || (standsWithSubjects(figure, shot) && !isPassing);
-}
+const detectByBody = ({ box, confidence, skeleton, crispness }: Figure, shot: Shot): Detection => ({
+  box,
+  evidence: Math.min(
+    ramp(confidence + (skeleton?.confidence ?? 0), ...BODY_CONFIDENCE),
+    ramp(computeRelativeSize(box, shot), ...BODY_SIZE),
+    ramp(crispness, ...BODY_SHARPNESS),
+  ),
+});
 
-function signsIn(shot: Shot, takes: Shot[]): Sign[] {
+/** One detection per person: the body where one was detected, otherwise the face. */
+function detectStrangers(shot: Shot, retakes: Shot[]): Detection[] {
   if (shot.cast.subjects.length === 0) return [];
-  const others = takes.filter((take) => take !== shot);
-  const figures = shot.bodies.figures.filter((figure) => !isPicture(figure, shot));
-  // Under a fiftieth of the photo's side, or melted by the lens, a face draws no eye.
-  const byFace = shot.cast.bystanders.map(({ box }) => ({
-    evidence: ramp(box.width / Math.sqrt(area(shot)), 0.015, 0.03),
-    box: figures.find((figure) => contains(figure.box, centre(box)))?.box ?? box,
-  }));
-  const byBody = figures
-    .filter((figure) => !byFace.some(({ box }) => box === figure.box) && !belongs(figure, shot, others))
-    .map(({ box, confidence, skeleton, crispness }) => ({
-      box,
-      evidence: Math.min(
-        ramp(confidence + (skeleton?.confidence ?? 0) / 2, 0.48, 0.62),
-        ramp(Math.sqrt(area(box) / area(shot)), 0.06, 0.11),
-        ramp(crispness, 0.2, 0.35),
-      ),
-    }));
-  return [...byFace, ...byBody];
+  const faces = shot.cast.bystanders.map((face) => detectByFace(face, shot));
+  const bodies = shot.bodies.figures.flatMap((figure) => {
+    const face = faces.find(({ box }) => contains(figure.box, centre(box)));
+    if (!face && (isDepiction(figure, shot) || isCompanion(figure, shot, retakes))) return [];
+    return { box: figure.box, evidence: Math.max(detectByBody(figure, shot).evidence, face?.evidence ?? 0) };
+  });
+  return [...bodies, ...faces.filter((face) => !bodies.some(({ box }) => contains(box, centre(face.box))))];
 }
 
-const strongest = (signs: Sign[]) => Math.max(0, ...signs.map(({ evidence }) => evidence));
+export const checkStrangers: Check = (shot, set) => {
+  const retakes = listRetakes(shot, set);
+  const detections = detectStrangers(shot, retakes);
+  const evidence = selectStrongest(detections)?.evidence;
+  if (!evidence) return [];
+  const retakeEvidence = retakes.map(
+    (frame) => selectStrongest(detectStrangers(frame, retakes))?.evidence ?? 0,
+  );
+  if (!isConfirmed(evidence, retakeEvidence)) return [];
 
-export const stranger: Check = (shot, set) => {
-  if (!showsPeople(shot)) return [];
-  const takes = takesOf(shot, set);
-  const signs = signsIn(shot, takes);
-  const own = strongest(signs);
-  if (
-    own === 0 ||
-    steadied(
-      own,
-      takes.map((take) => strongest(signsIn(take, takes))),
-    ) < FLAGGED
-  )
-    return [];
-
-  const strangers = signs.filter(({ evidence }) => evidence >= Math.min(own, FLAGGED));
-  const largest = Math.max(...strangers.map(({ box }) => area(box)));
-  const points = 24 + 22 * ramp(Math.sqrt(largest / area(shot)), 0.1, 0.5);
+  const strangers = detections.filter(
+    (detection) => detection.evidence >= Math.min(evidence, EVIDENCE_THRESHOLD),
+  );
+  const maxSize = Math.max(...strangers.map(({ box }) => computeRelativeSize(box, shot)));
+  const points = BASE_POINTS + SIZE_POINTS * ramp(maxSize, ...PROMINENT_SIZE);
   return strangers.map(({ box }) => ({ cause: 'stranger', points: points / strangers.length, box }));
 };

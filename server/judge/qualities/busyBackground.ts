@@ -1,19 +1,14 @@
 import { ramp } from '../../numbers';
-import { clutterOf } from '../bodies/clutter';
-import { showsPeople, type Check } from '../shot';
+import { computeClutter } from '../bodies/clutter';
+import type { Check } from '../shot';
 
-/** A plain or soft background costs nothing, an ordinary room about 12, and the busiest of shops this. */
-const MAX_POINTS = 45;
-const PLAIN = 0.01;
-const BUSIEST = 0.55;
+/** A plain or defocused background costs nothing, an ordinary room about 12, and a crowded shop this. */
+const MAX_POINTS = 40;
 
-export const busyBackground: Check = (shot, set) =>
-  showsPeople(shot)
-    ? [
-        {
-          cause: 'busy_background',
-          points: MAX_POINTS * ramp(clutterOf(shot, set), PLAIN, BUSIEST),
-          box: shot.bodies.backdrop?.box,
-        },
-      ]
-    : [];
+export const checkBusyBackground: Check = (shot, set) => [
+  {
+    cause: 'busy_background',
+    points: MAX_POINTS * ramp(computeClutter(shot, set), 0.01, 0.55),
+    box: shot.bodies.backdrop?.box,
+  },
+];

@@ -1,33 +1,37 @@
 import { mean, ramp } from '../../numbers';
-import { areSeen } from '../bodies/anatomy';
-import { posersOf, type Poser } from '../bodies/posers';
-import { acrossTakes, steadied, takesOf } from '../bodies/steady';
-import { carriageAtRest, stiffness } from '../flaws/posture';
+import type { Range } from '../bodies/detection';
+import { listRetakes, smoothAcrossRetakes } from '../bodies/retakes';
+import { computeStiffness, computeUprightness } from '../bodies/stance';
+import { findSameSubject, listBodySubjects, type BodySubject } from '../bodies/subjects';
 import type { Check, Shot } from '../shot';
 
-/** What an everyday pose costs. One that cannot be seen costs the same, so hiding it earns nothing. */
-const ORDINARY_POINTS = 6;
-const ORDINARY_CARRIAGE = 0.8;
-/** The same pose measures this many points apart in two takes. */
-const NOISE_POINTS = 5;
+/** The points of a typical pose. An unmeasurable pose gets the same, so hiding it gains nothing. */
+const DEFAULT_POINTS = 4;
+const LOWERED_HEAD_POINTS = 16;
+const STIFFNESS_POINTS = 8;
+/** From fully upright to hunched. */
+const UPRIGHTNESS: Range = [1, 0.3];
+/** The same pose differs by up to this many points between retakes. */
+const POINTS_NOISE = 4;
 
-function unease(poser: Poser, shot: Shot): number | undefined {
-  if (!poser.skeleton) return undefined;
-  const [left, right] = poser.skeleton.sides;
-  if (!areSeen(left.shoulder, right.shoulder)) return undefined;
-  const sunk = ramp(carriageAtRest(poser, shot) ?? ORDINARY_CARRIAGE, 1, 0.3);
-  const lopsided = ramp(Math.abs(left.shoulder.y - right.shoulder.y) / poser.head.width, 0.15, 0.8);
-  return 16 * sunk + 8 * lopsided + 8 * stiffness(poser);
+function computePosePoints(subject: BodySubject | undefined, shot: Shot): number | undefined {
+  const uprightness = subject && computeUprightness(subject, shot);
+  if (!subject || uprightness === undefined) return undefined;
+  return (
+    LOWERED_HEAD_POINTS * ramp(uprightness, ...UPRIGHTNESS) + STIFFNESS_POINTS * computeStiffness(subject)
+  );
 }
 
-/** Sunken heads, lopsided shoulders and pinned arms, short of a flaw. */
-export const uneasyPose: Check = (shot, set) => {
-  const takes = takesOf(shot, set);
-  const each = posersOf(shot).map((poser) => {
-    const own = unease(poser, shot);
-    const all = acrossTakes(poser, takes, unease);
-    if (all.length === 0) return ORDINARY_POINTS;
-    return own === undefined ? mean(all) : steadied(own, all, NOISE_POINTS);
+/** Lowered heads and rigid arms, below the threshold of the `posture` flaw. */
+export const checkUneasyPose: Check = (shot, set) => {
+  const otherFrames = listRetakes(shot, set).filter((frame) => frame !== shot);
+  const subjectPoints = listBodySubjects(shot).map((subject) => {
+    const points = computePosePoints(subject, shot);
+    const otherPoints = otherFrames.flatMap(
+      (frame) => computePosePoints(findSameSubject(subject, frame), frame) ?? [],
+    );
+    if (points !== undefined) return smoothAcrossRetakes(points, [points, ...otherPoints], POINTS_NOISE);
+    return otherPoints.length > 0 ? mean(otherPoints) : DEFAULT_POINTS;
   });
-  return [{ cause: 'uneasy_pose', points: each.length > 0 ? mean(each) : ORDINARY_POINTS }];
+  return [{ cause: 'uneasy_pose', points: subjectPoints.length > 0 ? mean(subjectPoints) : DEFAULT_POINTS }];
 };
