@@ -1,52 +1,58 @@
-// expo-gl as its native sources behave, less the drawing itself, which the browser tests cover.
+// Mocks expo-gl with the constraints of its native sources. The browser tests cover the rendering itself.
 import { File } from 'expo-file-system';
-import { PixelRatio, Platform } from 'react-native';
+import { AppState, PixelRatio, Platform } from 'react-native';
 
 import { writeToCache } from './disk';
 
-export const freshGraphics = () => ({
-  textureLimit: 16384,
-  error: 'NO_ERROR' as string | number,
-  contextsHeld: 0,
-});
-export const graphics = freshGraphics();
+const GL_INVALID_VALUE = 0x501;
 
-const answers = {
-  getError: () => graphics.error,
-  getParameter: () => graphics.textureLimit,
+export const createGlState = () => ({
+  maxTextureSize: 16384,
+  error: 'NO_ERROR' as string | number,
+  contextCount: 0,
+  isDiskFull: false,
+});
+export const glState = createGlState();
+
+const methods = {
+  getError: () => glState.error,
+  getParameter: () => glState.maxTextureSize,
   checkFramebufferStatus: () => 'FRAMEBUFFER_COMPLETE',
-  texImage2D(...values) {
-    const source = values.at(-1);
-    if (
-      values.length === 6 &&
-      !(source.localUri?.startsWith('file://') && new File(source.localUri).exists)
-    ) {
-      throw new Error('expo-gl loads only local files.');
+  texStorage2D(_target, _levels, _format, width, height) {
+    if (Math.max(width, height) > glState.maxTextureSize) glState.error = GL_INVALID_VALUE;
+  },
+  texImage2D(...args) {
+    const isImageOverload = args.length === 6;
+    const { localUri } = args.at(-1);
+    if (isImageOverload && !(localUri?.startsWith('file://') && new File(localUri).exists)) {
+      throw new Error(`texImage2D needs an existing file:// localUri, got ${localUri}.`);
     }
   },
 };
 
-/** A constant is its own name, and any other call succeeds. */
-const context = new Proxy(answers, {
-  get(known, name: string) {
+/** A constant evaluates to its own name, and a method that is not in `methods` succeeds. */
+const context = new Proxy(methods, {
+  get(target, name: string) {
     if (name === 'then') return undefined;
-    return known[name] ?? (name === name.toUpperCase() ? name : () => ({ id: 1 }));
+    if (AppState.currentState === 'background') throw new Error(`gl.${name} was used in the background.`);
+    return target[name] ?? (name === name.toUpperCase() ? name : () => ({ id: 1 }));
   },
 });
 
 export const expoGl = {
   GLView: {
     async createContextAsync() {
-      graphics.contextsHeld++;
+      glState.contextCount++;
       return context;
     },
-    destroyContextAsync: async () => graphics.contextsHeld--,
+    destroyContextAsync: async () => glState.contextCount--,
     async takeSnapshotAsync(_context, { framebuffer, rect, format, compress }) {
-      if (!framebuffer?.id) throw new Error('A context with no view needs a framebuffer.');
+      if (!framebuffer?.id) throw new Error('A headless context needs options.framebuffer.');
+      if (glState.isDiskFull) return { localUri: 'file:///mock/cache/GLView/unwritten.jpeg' };
       const scale = Platform.OS === 'ios' ? PixelRatio.get() : 1;
       const [width, height] = [rect.width, rect.height].map((side) => Math.floor(side / scale) * scale);
-      const picture = { name: 'enhanced', width, height, quality: compress };
-      return { localUri: writeToCache('GLView', format, JSON.stringify(picture)) };
+      const image = { name: 'enhanced', width, height, quality: compress };
+      return { localUri: writeToCache('GLView', format, JSON.stringify(image)) };
     },
   },
 };

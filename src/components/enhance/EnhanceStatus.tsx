@@ -44,11 +44,23 @@ export function EnhanceStatus({ enhancement }: { enhancement: Enhancement }) {
   // Isolated left to right, or Arabic would show the height first.
   const size = `\u2066${result.width}\u00a0×\u00a0${result.height}\u2069`;
   if (state === 'kept')
-    return <Notice icon="checkmark-circle" title={title} message={t('enhance.saved', { size })} />;
+    return (
+      <Notice
+        variant="success"
+        icon="checkmark-circle"
+        title={title}
+        message={t('enhance.saved', { size })}
+      />
+    );
   return (
     <>
       {result.isSlight && (
-        <Notice icon="sparkles" title={t('enhance.needsNothingTitle')} message={t('enhance.needsNothing')} />
+        <Notice
+          variant="success"
+          icon="sparkles"
+          title={t('enhance.needsNothingTitle')}
+          message={t('enhance.needsNothing')}
+        />
       )}
       <Note
         icon="expand-outline"

@@ -66,6 +66,11 @@ test('a change of a level or two is slight', () => {
   expect(changeOf(varied, (colour) => colour.map((level) => level + 2)).isSlight).toBe(true);
 });
 
+test('a strong change of a small region is not slight', () => {
+  const brightenCorner = (colour, x, y) => colour.map((level) => (x < 21 && y < 21 ? level + 25 : level));
+  expect(changeOf(varied, brightenCorner).isSlight).toBe(false);
+});
+
 test.each([
   [1, 1],
   [768, 2],

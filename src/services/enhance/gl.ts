@@ -33,18 +33,26 @@ export function bindNewFramebuffer(gl: Gl, texture: WebGLTexture): WebGLFramebuf
   return framebuffer;
 }
 
-/** Loads a photo into the active texture unit, and binds it for reading. */
-export function loadPhoto(gl: Gl, source: TexImageSource): void {
+/**
+ * Uploads `source` to the active texture unit and binds it as the framebuffer.
+ * Returns a function that frees its GPU memory.
+ */
+export function loadPhoto(gl: Gl, source: TexImageSource): () => void {
   const texture = bindNewTexture(gl, gl.TEXTURE_2D);
   gl.texImage2D(gl.TEXTURE_2D, 0, gl.RGBA, gl.RGBA, gl.UNSIGNED_BYTE, source);
-  // A file that expo-gl cannot decode leaves an empty texture and no error. Only a framebuffer notices.
-  bindNewFramebuffer(gl, texture);
+  // If decoding fails, expo-gl uploads a 0×0 texture without a GL error. The framebuffer check detects that.
+  const framebuffer = bindNewFramebuffer(gl, texture);
+  return () => {
+    gl.deleteFramebuffer(framebuffer);
+    gl.deleteTexture(texture);
+  };
 }
 
 export function readPhoto(gl: Gl, source: TexImageSource, { width, height }: Size): Pixels {
-  loadPhoto(gl, source);
+  const releasePhoto = loadPhoto(gl, source);
   const rgba = new Uint8Array(width * height * 4);
   gl.readPixels(0, 0, width, height, gl.RGBA, gl.UNSIGNED_BYTE, rgba);
+  releasePhoto();
   throwOnGlError(gl);
   return { width, height, rgba };
 }

@@ -4,12 +4,18 @@ import type { Size } from '@/types';
 
 export type Gl = ExpoWebGLRenderingContext;
 
-/** How pictures get into and out of expo-gl, which is all that differs between a phone and a browser. */
+export interface SizeLimits {
+  /** Maximum width and height, in pixels. */
+  maxSide: number;
+  maxPixelCount: number;
+}
+
+/** Image input and output for expo-gl, the only part of rendering that depends on the platform. */
 export interface Gpu {
-  /** The most pixels that `saveDrawing` has the memory for. */
-  maxPixels: number;
-  /** What `texImage2D` takes for this upright JPEG. */
-  textureSource(uri: string): Promise<TexImageSource>;
-  /** Binds a surface of at least this size, lets `draw` fill it, and saves that as a temporary JPEG. */
-  saveDrawing(gl: Gl, size: Size, quality: number, draw: () => void): Promise<string>;
+  /** The largest `size` that `renderToJpeg` supports. */
+  getSizeLimits(gl: Gl): SizeLimits;
+  /** Returns the `texImage2D` source for an upright JPEG file. */
+  loadTextureSource(uri: string): Promise<TexImageSource>;
+  /** Binds a render target of at least `size`, calls `draw`, and returns the URI of a temporary JPEG. */
+  renderToJpeg(gl: Gl, size: Size, quality: number, draw: () => void): Promise<string>;
 }

@@ -8,18 +8,29 @@ import type { Size } from '@/types';
 import { bindNewFramebuffer, bindNewTexture } from './gl';
 import type { Gpu } from './gpu';
 
-/** iOS redraws a snapshot in whole points, so any other size would come out resampled and smaller. */
-function snapshotSize({ width, height }: Size): Size {
-  const step = Platform.OS === 'ios' ? PixelRatio.get() : 1;
-  return { width: Math.ceil(width / step) * step, height: Math.ceil(height / step) * step };
+/**
+ * Android copies a snapshot to the Java heap (192 MB on small phones) at 4 bytes a pixel, and crashes if
+ * that fails. iOS holds about four such copies in native memory. These admit 24 and 48 megapixel photos.
+ */
+const MAX_PIXEL_COUNT = Platform.OS === 'android' ? 25_000_000 : 50_000_000;
+
+/** iOS truncates a snapshot's size to whole points, and resamples any other size. */
+const getSnapshotAlignment = () => (Platform.OS === 'ios' ? PixelRatio.get() : 1);
+
+function alignSize({ width, height }: Size): Size {
+  const alignment = getSnapshotAlignment();
+  return {
+    width: Math.ceil(width / alignment) * alignment,
+    height: Math.ceil(height / alignment) * alignment,
+  };
 }
 
-/** GL draws from the bottom left, so the padding lies along the top and the right. */
-async function trimPadding(uri: string, padded: Size, size: Size, quality: number): Promise<string> {
+/** The GL origin is the bottom left corner, so the padding is at the top and the right. Deletes `uri`. */
+async function trimPadding(uri: string, paddedSize: Size, size: Size, quality: number): Promise<string> {
   const context = ImageManipulator.manipulate(uri);
   try {
     const image = await context
-      .crop({ originX: 0, originY: padded.height - size.height, ...size })
+      .crop({ originX: 0, originY: paddedSize.height - size.height, ...size })
       .renderAsync();
     const saved = await image
       .saveAsync({ format: SaveFormat.JPEG, compress: quality })
@@ -32,25 +43,31 @@ async function trimPadding(uri: string, padded: Size, size: Size, quality: numbe
 }
 
 export const phoneGpu: Gpu = {
-  // Android copies a snapshot onto the Java heap, often 256 MB in all. This takes half of that.
-  maxPixels: Platform.OS === 'android' ? 32_000_000 : Infinity,
+  getSizeLimits(gl) {
+    // The render target must still be within the texture limit after `alignSize` has padded it.
+    const maxTextureSize: number = gl.getParameter(gl.MAX_TEXTURE_SIZE);
+    const maxSide = maxTextureSize - (maxTextureSize % getSnapshotAlignment());
+    return { maxSide, maxPixelCount: MAX_PIXEL_COUNT };
+  },
 
-  // expo-gl documents this form, but keeps the browser's types.
-  textureSource: async (uri) => ({ localUri: uri }) as unknown as TexImageSource,
+  // expo-gl documents this object as a source, but declares the DOM types.
+  loadTextureSource: async (uri) => ({ localUri: uri }) as unknown as TexImageSource,
 
-  async saveDrawing(gl, { width, height }, quality, draw) {
-    const padded = snapshotSize({ width, height });
-    const isPadded = padded.width > width || padded.height > height;
-    const surface = bindNewTexture(gl, gl.TEXTURE_2D);
-    gl.texStorage2D(gl.TEXTURE_2D, 1, gl.RGBA8, padded.width, padded.height);
-    const framebuffer = bindNewFramebuffer(gl, surface);
+  async renderToJpeg(gl, { width, height }, quality, draw) {
+    const paddedSize = alignSize({ width, height });
+    const isPadded = paddedSize.width > width || paddedSize.height > height;
+    const renderTarget = bindNewTexture(gl, gl.TEXTURE_2D);
+    gl.texStorage2D(gl.TEXTURE_2D, 1, gl.RGBA8, paddedSize.width, paddedSize.height);
+    const framebuffer = bindNewFramebuffer(gl, renderTarget);
     draw();
     const { localUri } = await GLView.takeSnapshotAsync(gl, {
       framebuffer,
-      rect: { x: 0, y: 0, ...padded },
+      rect: { x: 0, y: 0, ...paddedSize },
       format: 'jpeg',
       compress: isPadded ? 1 : quality,
     });
-    return isPadded ? trimPadding(localUri, padded, { width, height }, quality) : localUri;
+    // On iOS, takeSnapshotAsync also resolves when the write failed, as it does on a full disk.
+    if (!new File(localUri).exists) throw new Error(`takeSnapshotAsync did not write ${localUri}.`);
+    return isPadded ? trimPadding(localUri, paddedSize, { width, height }, quality) : localUri;
   },
 };
