@@ -8,10 +8,10 @@ export default defineConfig({
   testDir: 'test/e2e',
   testMatch: '**/*.spec.ts',
   outputDir: path.join(RUN_FOLDER, 'results'),
-  globalSetup: './test/e2e/frame/exportApp.ts',
+  globalSetup: './test/e2e/frame/globalSetup.ts',
   forbidOnly: Boolean(process.env.CI),
   reporter: 'list',
   timeout: 120_000,
-  expect: { timeout: 15_000 },
+  expect: { timeout: 15_000, toPass: { timeout: 15_000 } },
   use: { ...PHONE, launchOptions: launchOptions(), actionTimeout: 30_000, screenshot: 'only-on-failure' },
 });

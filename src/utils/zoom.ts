@@ -85,3 +85,14 @@ export function zoomedTo(box: UnitBox, frame: Frame): Zoom {
   );
   return confined({ scale: FOCUS_SHARE / share, ...centreOf(box) }, frame);
 }
+
+/** The stage coordinates of `box` grown by `padding` points, clipped to the photo. */
+export function projectBox(box: UnitBox, padding: number, zoom: Zoom, frame: Frame): Point & Size {
+  'worklet';
+  const photo = photoRect(zoom, frame);
+  const left = Math.max(0, box.x * photo.width - padding);
+  const top = Math.max(0, box.y * photo.height - padding);
+  const right = Math.min(photo.width, (box.x + box.width) * photo.width + padding);
+  const bottom = Math.min(photo.height, (box.y + box.height) * photo.height + padding);
+  return { x: photo.x + left, y: photo.y + top, width: right - left, height: bottom - top };
+}

@@ -1,63 +1,86 @@
+import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { openPhoto } from '@/components/results/links';
 import { Icon, Tappable } from '@/components/ui';
-import type { CropsByPhoto } from '@/hooks/useFaceCrops';
-import { badgesOf } from '@/services/evidence/faceGrid';
-import { subjectOf } from '@/services/evidence/places';
+import { getBadges } from '@/services/evidence/faceGrid';
+import { findSubject } from '@/services/evidence/regions';
 import { radius, space, themedStyles } from '@/theme';
 import type { ComparedPhoto } from '@/types';
 
 import { FaceImage } from './FaceImage';
-import { useBadgeLooks } from './useBadgeLooks';
+import { useBadgeStyles } from './useBadgeStyles';
 
 interface FaceCellProps {
   photo: ComparedPhoto;
   person: number;
-  crops: CropsByPhoto;
+  cropUri: string | undefined;
+  /** Dims the thumbnail fallback, which would otherwise be mistaken for a blurry face. */
+  isCropPending: boolean;
   side: number;
 }
 
-/** One person in one photo. It opens that photo, zoomed to them. */
-export function FaceCell({ photo, person, crops, side }: FaceCellProps) {
+/**
+ * One person in one photo. A press opens that photo, zoomed to the face. Memoized, because a grid of about
+ * 100 cells renders again as each photo's crops arrive.
+ */
+export const FaceCell = memo(function FaceCell({
+  photo,
+  person,
+  cropUri,
+  isCropPending,
+  side,
+}: FaceCellProps) {
   const styles = useStyles();
   const { t } = useTranslation();
-  const looks = useBadgeLooks();
-  const subject = subjectOf(photo, person);
-  const badges = badgesOf(photo, person);
-  const label = [
+  const badgeStyles = useBadgeStyles();
+  const subject = findSubject(photo, person);
+  const badges = getBadges(photo, person);
+  const labelParts = [
     t('faces.face', { person, rank: photo.rank }),
     ...badges.map((badge) => t(`faces.badges.${badge}`)),
   ];
 
   return (
     <Tappable
-      aria-label={label.join(', ')}
+      aria-label={labelParts.join(', ')}
       onPress={() => openPhoto(photo, person)}
       style={[styles.cell, { width: side, height: side }]}
     >
-      {subject && <FaceImage photo={photo} subject={subject} crops={crops} style={StyleSheet.absoluteFill} />}
-      {badges.includes('blink') && <View style={[StyleSheet.absoluteFill, styles.ring]} />}
-      <View style={subject ? styles.corner : styles.middle}>
-        {badges.map((badge) => (
-          <View key={badge} style={[styles.badge, { backgroundColor: looks[badge].tint.background }]}>
-            <Icon name={looks[badge].icon} size={subject ? 14 : 22} color={looks[badge].tint.text} />
-          </View>
-        ))}
+      {subject && (
+        <FaceImage
+          photo={photo}
+          subject={subject}
+          cropUri={cropUri}
+          style={[StyleSheet.absoluteFill, isCropPending && styles.pending]}
+        />
+      )}
+      {badges.includes('blink') && <View style={[StyleSheet.absoluteFill, styles.blinkOutline]} />}
+      <View style={subject ? styles.corner : styles.centered}>
+        {badges.map((badge) => {
+          const { icon, tint } = badgeStyles[badge];
+          return (
+            <View key={badge} style={[styles.badge, { backgroundColor: tint.background }]}>
+              <Icon name={icon} size={subject ? 12 : 20} color={tint.text} />
+            </View>
+          );
+        })}
       </View>
     </Tappable>
   );
-}
+});
 
 const useStyles = themedStyles(({ colors }) => ({
   cell: { overflow: 'hidden', borderRadius: radius.tile, backgroundColor: colors.fill },
-  ring: { borderWidth: 3, borderRadius: radius.tile, borderColor: colors.accent },
-  corner: { position: 'absolute', bottom: space.xs, end: space.xs, flexDirection: 'row-reverse', gap: 1 },
-  middle: { flex: 1, alignItems: 'center', justifyContent: 'center' },
+  pending: { opacity: 0.35 },
+  blinkOutline: { borderWidth: 3, borderRadius: radius.tile, borderColor: colors.danger },
+  corner: { position: 'absolute', bottom: space.xs, end: space.xs, flexDirection: 'row-reverse' },
+  centered: { flex: 1, alignItems: 'center', justifyContent: 'center' },
+  // Three badges, the most that one face can have, fit across the smallest cell.
   badge: {
-    minWidth: 22,
-    minHeight: 22,
+    minWidth: 18,
+    minHeight: 18,
     alignItems: 'center',
     justifyContent: 'center',
     borderRadius: radius.pill,

@@ -4,7 +4,8 @@ import type { CropsByPhoto } from '@/hooks/useFaceCrops';
 import { size, space } from '@/theme';
 import type { ComparedPhoto } from '@/types';
 
-import { ColumnHead } from './ColumnHead';
+import { COLUMN_GAP } from './cellSize';
+import { ColumnHeader } from './ColumnHeader';
 import { FaceCell } from './FaceCell';
 
 interface FaceGridProps {
@@ -14,24 +15,18 @@ interface FaceGridProps {
   side: number;
 }
 
-const GAP = space.sm;
-
-/** With more across a small phone, eyes are too small to read. */
-const MOST_COLUMNS = 4;
-
-/** The side of a face, in points. Where the columns must scroll, the last in view is cut, to show it. */
-export function faceSide(appWidth: number, photoCount: number, peopleCount: number): number {
-  const across = (columns: number) => Math.floor((appWidth - 2 * size.pageMargin + GAP) / columns - GAP);
-  const mustScroll = photoCount > MOST_COLUMNS;
-  if (peopleCount === 1) return across(mustScroll ? 3 : 2);
-  return across(mustScroll ? MOST_COLUMNS + 0.25 : photoCount);
-}
-
-/** A row a person and a column a photo. One person's row wraps, since the screen has room for large faces. */
+/** One row per person and one column per photo. A single person's row wraps, which allows larger cells. */
 export function FaceGrid({ photos, people, crops, side }: FaceGridProps) {
-  const head = (photo: ComparedPhoto) => <ColumnHead key={photo.rank} rank={photo.rank} width={side} />;
-  const cell = (photo: ComparedPhoto, person: number) => (
-    <FaceCell key={photo.id} photo={photo} person={person} crops={crops} side={side} />
+  const renderHeader = ({ rank }: ComparedPhoto) => <ColumnHeader key={rank} rank={rank} width={side} />;
+  const renderCell = (photo: ComparedPhoto, person: number) => (
+    <FaceCell
+      key={photo.id}
+      photo={photo}
+      person={person}
+      cropUri={crops[photo.id]?.get(person)}
+      isCropPending={crops[photo.id] === undefined}
+      side={side}
+    />
   );
 
   if (people.length === 1) {
@@ -39,8 +34,8 @@ export function FaceGrid({ photos, people, crops, side }: FaceGridProps) {
       <ScrollView contentContainerStyle={[styles.row, styles.wrapped]}>
         {photos.map((photo) => (
           <View key={photo.id} style={styles.column}>
-            {head(photo)}
-            {cell(photo, people[0])}
+            {renderHeader(photo)}
+            {renderCell(photo, people[0])}
           </View>
         ))}
       </ScrollView>
@@ -50,12 +45,12 @@ export function FaceGrid({ photos, people, crops, side }: FaceGridProps) {
   return (
     <ScrollView horizontal alwaysBounceHorizontal={false} style={styles.fill}>
       <View style={styles.column}>
-        <View style={styles.row}>{photos.map(head)}</View>
+        <View style={styles.row}>{photos.map(renderHeader)}</View>
         <FlatList
           data={people}
           keyExtractor={String}
-          renderItem={({ item }) => (
-            <View style={styles.row}>{photos.map((photo) => cell(photo, item))}</View>
+          renderItem={({ item: person }) => (
+            <View style={styles.row}>{photos.map((photo) => renderCell(photo, person))}</View>
           )}
           windowSize={3}
           style={styles.fill}
@@ -68,8 +63,8 @@ export function FaceGrid({ photos, people, crops, side }: FaceGridProps) {
 
 const styles = StyleSheet.create({
   fill: { flex: 1 },
-  rows: { gap: GAP },
-  row: { flexDirection: 'row', gap: GAP, paddingHorizontal: size.pageMargin },
-  wrapped: { flexWrap: 'wrap' },
-  column: { gap: GAP, paddingTop: GAP },
+  rows: { gap: space.md, paddingBottom: space.md },
+  row: { flexDirection: 'row', columnGap: COLUMN_GAP, paddingHorizontal: size.pageMargin },
+  wrapped: { flexWrap: 'wrap', rowGap: space.xs, paddingBottom: space.md },
+  column: { gap: space.sm, paddingTop: space.sm },
 });

@@ -2,22 +2,21 @@ import type { Subject } from '@winnow/contract';
 import type { ViewProps } from 'react-native';
 
 import { PhotoLayer, PhotoRegion } from '@/components/results/PhotoRegion';
-import type { CropsByPhoto } from '@/hooks/useFaceCrops';
 import { headRegion } from '@/services/evidence/faceCrops';
 import type { ComparedPhoto } from '@/types';
 
 interface FaceImageProps extends Pick<ViewProps, 'style'> {
   photo: ComparedPhoto;
   subject: Subject;
-  crops: CropsByPhoto;
+  /** The crop from the original. Undefined while it is pending, or if the original is unavailable. */
+  cropUri: string | undefined;
 }
 
-/** A square close-up: at once from the thumbnail, then sharp where the original has given a crop. */
-export function FaceImage({ photo, subject, crops, style }: FaceImageProps) {
-  const cropUri = crops[photo.id]?.get(subject.person);
+/** A square close-up of `subject`, which falls back to the thumbnail without a `cropUri`. */
+export function FaceImage({ photo, subject, cropUri, style }: FaceImageProps) {
   return (
     <PhotoRegion photo={photo} region={headRegion(photo, subject)} style={style}>
-      {cropUri ? <PhotoLayer uri={cropUri} /> : null}
+      {cropUri ? <PhotoLayer uri={cropUri} cachePolicy="none" /> : null}
     </PhotoRegion>
   );
 }

@@ -4,18 +4,20 @@ import { PixelRatio, StyleSheet, View } from 'react-native';
 import { Button, EmptyState, goBack, Header, Note, Pill, Screen } from '@/components/ui';
 import { useAppSize } from '@/hooks/useAppSize';
 import { useFaceCrops } from '@/hooks/useFaceCrops';
-import { badgesOf, FACE_BADGES, peopleIn } from '@/services/evidence/faceGrid';
+import { FACE_BADGES, getBadges, listPeople } from '@/services/evidence/faceGrid';
 import { space } from '@/theme';
 import type { ComparedPhoto } from '@/types';
 
-import { FaceGrid, faceSide } from './FaceGrid';
-import { useBadgeLooks } from './useBadgeLooks';
+import { computeCellSide } from './cellSize';
+import { FaceGrid } from './FaceGrid';
+import { useBadgeStyles } from './useBadgeStyles';
 
 export function Faces({ photos }: { photos: ComparedPhoto[] }) {
   const { t } = useTranslation();
-  const looks = useBadgeLooks();
-  const people = peopleIn(photos);
-  const side = faceSide(useAppSize().width, photos.length, people.length);
+  const badgeStyles = useBadgeStyles();
+  const { width, isTextLarge } = useAppSize();
+  const people = listPeople(photos);
+  const side = computeCellSide(width, photos.length, people.length);
   const crops = useFaceCrops(photos, PixelRatio.getPixelSizeForLayoutSize(side));
   const header = <Header title={t('faces.title')} />;
 
@@ -29,19 +31,17 @@ export function Faces({ photos }: { photos: ComparedPhoto[] }) {
     );
   }
 
-  const inUse = new Set(photos.flatMap((photo) => people.flatMap((person) => badgesOf(photo, person))));
+  const usedBadges = new Set(photos.flatMap((photo) => people.flatMap((person) => getBadges(photo, person))));
+  const hasThumbnailFallback = Object.values(crops).includes(null);
   const footer = (
     <>
       <View aria-hidden style={styles.legend}>
-        {FACE_BADGES.filter((badge) => inUse.has(badge)).map((badge) => (
-          <Pill key={badge} small {...looks[badge]} label={t(`faces.badges.${badge}`)} />
+        {FACE_BADGES.filter((badge) => usedBadges.has(badge)).map((badge) => (
+          <Pill key={badge} small {...badgeStyles[badge]} label={t(`faces.badges.${badge}`)} />
         ))}
       </View>
-      {Object.values(crops).includes(null) ? (
-        <Note icon="alert-circle-outline" text={t('faces.fromThumbnails')} centered />
-      ) : (
-        <Note icon="scan-outline" text={t('faces.hint')} centered />
-      )}
+      {hasThumbnailFallback && <Note icon="alert-circle-outline" text={t('faces.fromThumbnails')} centered />}
+      {!hasThumbnailFallback && !isTextLarge && <Note icon="scan-outline" text={t('faces.hint')} centered />}
     </>
   );
 

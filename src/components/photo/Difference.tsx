@@ -3,7 +3,7 @@ import type { TextProps } from 'react-native';
 import { Text } from '@/components/ui';
 import { useLocale } from '@/i18n';
 
-/** Points ahead of the rival, or behind it. */
+/** A signed score difference from the baseline. */
 export function Difference({ points, style }: { points: number } & Pick<TextProps, 'style'>) {
   const { format } = useLocale();
   const tone = points > 0 ? 'success' : 'danger';

@@ -4,53 +4,45 @@ import Animated, { useAnimatedStyle, type SharedValue } from 'react-native-reani
 
 import { Appear } from '@/components/ui';
 import { radius, space, themedStyles } from '@/theme';
-import { photoRect, type Frame, type Zoom } from '@/utils/zoom';
+import { projectBox, type Frame, type Zoom } from '@/utils/zoom';
 
-interface RingProps {
+interface OutlineProps {
   box: UnitBox;
   frame: Frame;
   zoom: SharedValue<Zoom>;
 }
 
-/** Points between a ring and what it marks. */
-const CLEARANCE = space.sm;
+const OUTLINE_PADDING = space.sm;
 
-/** Rings around a flaw's places. They follow the zoom from outside it, so their line keeps its width. */
-export function FlawHighlight({ places, ...view }: Omit<RingProps, 'box'> & { places: UnitBox[] }) {
+/** Outlines a flaw's `boxes`. They are drawn outside the scaled view, so their stroke width is constant. */
+export function FlawHighlight({ boxes, frame, zoom }: Omit<OutlineProps, 'box'> & { boxes: UnitBox[] }) {
   return (
     <Appear style={StyleSheet.absoluteFill}>
-      {places.map((box, index) => (
-        <Ring key={index} box={box} {...view} />
+      {boxes.map((box, index) => (
+        <Outline key={index} box={box} frame={frame} zoom={zoom} />
       ))}
     </Appear>
   );
 }
 
-function Ring({ box, frame, zoom }: RingProps) {
+function Outline({ box, frame, zoom }: OutlineProps) {
   const styles = useStyles();
-  const placement = useAnimatedStyle(() => {
-    const { x, y, width, height } = photoRect(zoom.get(), frame);
-    return {
-      width: box.width * width + 2 * CLEARANCE,
-      height: box.height * height + 2 * CLEARANCE,
-      transform: [
-        { translateX: x + box.x * width - CLEARANCE },
-        { translateY: y + box.y * height - CLEARANCE },
-      ],
-    };
+  const boundsStyle = useAnimatedStyle(() => {
+    const { x, y, width, height } = projectBox(box, OUTLINE_PADDING, zoom.get(), frame);
+    return { width, height, transform: [{ translateX: x }, { translateY: y }] };
   });
-  return <Animated.View testID="flaw-place" style={[styles.ring, placement]} />;
+  return <Animated.View testID="flaw-outline" style={[styles.outline, boundsStyle]} />;
 }
 
 const useStyles = themedStyles(({ colors }) => ({
-  ring: {
+  outline: {
     position: 'absolute',
     top: 0,
     start: 0,
     borderWidth: 3,
     borderRadius: radius.dialog,
     borderColor: colors.accent,
-    // A light line inside and a dark one outside keep the ring in sight on any photo.
+    // A light inner stroke and a dark outer shadow give contrast on any photo.
     boxShadow: `inset 0 0 0 1.5px ${colors.photoPill}, 0 0 16px 2px ${colors.photoBadge}`,
   },
 }));

@@ -4,41 +4,41 @@ import { View } from 'react-native';
 import { Card, Text } from '@/components/ui';
 import { useAppSize } from '@/hooks/useAppSize';
 import { useLocale } from '@/i18n';
-import { subScorePairs } from '@/services/evidence/rival';
+import { compareSubScores } from '@/services/evidence/baseline';
 import { size, space, themedStyles } from '@/theme';
 import type { ComparedPhoto } from '@/types';
 
 import { Difference } from './Difference';
 
-/** The two flipped photos' scores side by side, short enough to read without a free hand to scroll. */
-export function FlipTable({ photo, rival }: { photo: ComparedPhoto; rival: ComparedPhoto }) {
+/** Both photos' scores during a flip, compact enough to need no scrolling during a long press. */
+export function FlipTable({ photo, baseline }: { photo: ComparedPhoto; baseline: ComparedPhoto }) {
   const styles = useStyles();
   const { t } = useTranslation();
   const { format } = useLocale();
   const { isTextLarge } = useAppSize();
-  const name = isTextLarge ? styles.nameAbove : styles.name;
+  const labelStyle = isTextLarge ? styles.nameAbove : styles.name;
   const rows = [
-    { label: t('photo.overall'), value: photo.score, rivalValue: rival.score },
-    ...subScorePairs(photo, rival).map((pair) => ({ ...pair, label: t(`subScores.${pair.name}`) })),
+    { label: t('photo.overall'), value: photo.score, baselineValue: baseline.score },
+    ...compareSubScores(photo, baseline).map((pair) => ({ ...pair, label: t(`subScores.${pair.name}`) })),
   ];
 
   return (
     <Card
       role="table"
-      aria-label={t('photo.comparedWith', { rank: rival.rank })}
+      aria-label={t('photo.comparedWith', { rank: baseline.rank })}
       style={[styles.table, !isTextLarge && { maxHeight: (rows.length + 1) * size.touch }]}
     >
       <View role="row" style={[styles.row, styles.head]}>
-        <Text role="columnheader" variant="small" weight="semibold" style={name}>
+        <Text role="columnheader" variant="small" weight="semibold" style={labelStyle}>
           {t('photo.scores')}
         </Text>
-        {[photo, rival].map(({ rank }) => (
+        {[photo, baseline].map(({ rank }) => (
           <Text
             key={rank}
             role="columnheader"
             variant="small"
             weight="semibold"
-            tone={rank === rival.rank ? 'accentText' : 'text'}
+            tone={rank === baseline.rank ? 'accentText' : 'text'}
             centered
             style={styles.number}
           >
@@ -47,18 +47,18 @@ export function FlipTable({ photo, rival }: { photo: ComparedPhoto; rival: Compa
         ))}
         <View role="cell" style={styles.number} />
       </View>
-      {rows.map(({ label, value, rivalValue }) => (
+      {rows.map(({ label, value, baselineValue }) => (
         <View key={label} accessible role="row" style={styles.row}>
-          <Text role="rowheader" variant="small" tone="textSecondary" style={name}>
+          <Text role="rowheader" variant="small" tone="textSecondary" style={labelStyle}>
             {label}
           </Text>
-          {[value, rivalValue].map((score, column) => (
+          {[value, baselineValue].map((score, column) => (
             <Text key={column} role="cell" variant="small" weight="semibold" centered style={styles.number}>
               {score === null ? '–' : format.number(score)}
             </Text>
           ))}
           <View role="cell" style={styles.number}>
-            {rivalValue !== null && <Difference points={value - rivalValue} />}
+            {baselineValue !== null && <Difference points={value - baselineValue} />}
           </View>
         </View>
       ))}

@@ -23,18 +23,18 @@ interface PhotoDetailProps {
 export function PhotoDetail({ comparison, photo, person }: PhotoDetailProps) {
   const { t } = useTranslation();
   const viewer = useViewer(comparison.photos, photo, person);
-  const { inView } = viewer;
-  const { note, shareOriginal } = usePhotoShare(inView);
-  useAnnouncement(usePhotoSummary(inView));
+  const { visiblePhoto } = viewer;
+  const { unavailableReason, shareOriginal } = usePhotoShare(visiblePhoto);
+  useAnnouncement(usePhotoSummary(visiblePhoto));
 
   const header = (
     <Header
-      title={t('photo.title', { rank: inView.rank, total: comparison.photoCount })}
+      title={t('photo.title', { rank: visiblePhoto.rank, total: comparison.photoCount })}
       action={
         <IconButton
           icon="share-outline"
-          label={t('photo.share', { rank: inView.rank })}
-          disabled={note !== undefined}
+          label={t('photo.share', { rank: visiblePhoto.rank })}
+          disabled={unavailableReason !== undefined}
           onPress={shareOriginal}
         />
       }
@@ -51,7 +51,7 @@ export function PhotoDetail({ comparison, photo, person }: PhotoDetailProps) {
           </ScrollView>
           {viewer.isFlipped && (
             <ScrollView tabIndex={0} contentContainerStyle={styles.content}>
-              <FlipTable photo={photo} rival={viewer.rival} />
+              <FlipTable photo={photo} baseline={viewer.baseline} />
             </ScrollView>
           )}
         </View>

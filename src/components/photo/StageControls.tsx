@@ -6,10 +6,10 @@ import { radius, space } from '@/theme';
 
 import type { Viewer } from './useViewer';
 
-/** The buttons that do what a swipe and a hold do. */
+/** Button alternatives to the swipe and long-press gestures. */
 export function StageControls({ viewer }: { viewer: Viewer }) {
   const { t } = useTranslation();
-  const { photos, photo, rival, isFlipped, showRank, flip } = viewer;
+  const { photos, photo, baseline, isFlipped, showRank, setFlipped } = viewer;
   return (
     <View style={styles.controls}>
       <IconButton
@@ -22,8 +22,8 @@ export function StageControls({ viewer }: { viewer: Viewer }) {
         compact
         variant={isFlipped ? 'primary' : 'secondary'}
         icon="swap-horizontal"
-        label={t('photo.flip', { rank: isFlipped ? photo.rank : rival.rank })}
-        onPress={() => flip(!isFlipped)}
+        label={t('photo.flip', { rank: isFlipped ? photo.rank : baseline.rank })}
+        onPress={() => setFlipped(!isFlipped)}
         style={styles.flip}
       />
       <IconButton

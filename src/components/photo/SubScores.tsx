@@ -3,16 +3,16 @@ import { StyleSheet, View } from 'react-native';
 
 import { Card, ScoreBar, Text } from '@/components/ui';
 import { useLocale } from '@/i18n';
-import { subScorePairs } from '@/services/evidence/rival';
+import { compareSubScores } from '@/services/evidence/baseline';
 import { space } from '@/theme';
 import type { ComparedPhoto } from '@/types';
 
 import { Difference } from './Difference';
 
-export function SubScores({ photo, rival }: { photo: ComparedPhoto; rival: ComparedPhoto }) {
+export function SubScores({ photo, baseline }: { photo: ComparedPhoto; baseline: ComparedPhoto }) {
   const { t } = useTranslation();
   const { format } = useLocale();
-  const { rank } = rival;
+  const { rank } = baseline;
 
   return (
     <Card>
@@ -24,17 +24,17 @@ export function SubScores({ photo, rival }: { photo: ComparedPhoto; rival: Compa
           {t('photo.comparedWith', { rank })}
         </Text>
       </View>
-      {subScorePairs(photo, rival).map(({ name, value, rivalValue }) => {
+      {compareSubScores(photo, baseline).map(({ name, value, baselineValue }) => {
         const label = t(`subScores.${name}`);
-        const against = rivalValue !== null && {
-          accessory: <Difference points={value - rivalValue} style={styles.difference} />,
+        const differenceProps = baselineValue !== null && {
+          accessory: <Difference points={value - baselineValue} style={styles.difference} />,
           spokenLabel: t('photo.difference', {
             name: label,
-            difference: format.difference(value - rivalValue),
+            difference: format.difference(value - baselineValue),
             rank,
           }),
         };
-        return <ScoreBar key={name} label={label} value={value} {...against} />;
+        return <ScoreBar key={name} label={label} value={value} {...differenceProps} />;
       })}
     </Card>
   );

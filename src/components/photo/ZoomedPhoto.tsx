@@ -3,31 +3,34 @@ import Animated, { useAnimatedStyle, type SharedValue } from 'react-native-reani
 
 import { PhotoLayer, PhotoRegion } from '@/components/results/PhotoRegion';
 import { useOriginal } from '@/hooks/usePhotoSource';
-import type { ComparedPhoto } from '@/types';
+import type { ComparedPhoto, Size } from '@/types';
 import { WHOLE_BOX } from '@/utils/boxes';
-import { fittedSize, photoRect, type Frame, type Zoom } from '@/utils/zoom';
+import { fittedSize, photoRect, type Zoom } from '@/utils/zoom';
 
-interface ZoomedPhotoProps extends Pick<Frame, 'stage'> {
+interface ZoomedPhotoProps {
   photo: ComparedPhoto;
+  stage: Size;
   zoom: SharedValue<Zoom>;
-  isDetailed: boolean;
+  isHighResolution: boolean;
+  testID: string;
 }
 
-/** Pixels: the whole of a 12-megapixel photo, and the largest texture that every phone can draw. */
-const DETAIL_SIDE = 4096;
+/** Pixels: a whole 12-megapixel photo (48 MB decoded), and the largest texture that every phone supports. */
+const MAX_DECODED_SIDE = 4096;
 
 /**
- * A photo in the middle of the stage, moved by the zoom. Phones decode an image at the size of its view,
- * so detail comes from a second, much larger view that is scaled down, and only while it is needed.
+ * A photo centred on the stage and transformed by `zoom`. An image is decoded at the size of its view, so
+ * `isHighResolution` adds a second, larger view and scales it down.
  */
-export function ZoomedPhoto({ photo, stage, zoom, isDetailed }: ZoomedPhotoProps) {
+export function ZoomedPhoto({ photo, stage, zoom, isHighResolution, testID }: ZoomedPhotoProps) {
   const original = useOriginal(photo);
   const originalUri = original.state === 'present' ? original.uri : undefined;
   const frame = { photo: { width: photo.width, height: photo.height }, stage };
   const fitted = fittedSize(frame);
-  const growth = DETAIL_SIDE / (Math.max(fitted.width, fitted.height) * PixelRatio.get());
+  const decodedSide = Math.min(MAX_DECODED_SIDE, Math.max(photo.width, photo.height));
+  const layerScale = decodedSide / (Math.max(fitted.width, fitted.height) * PixelRatio.get());
 
-  const placement = useAnimatedStyle(() => {
+  const zoomStyle = useAnimatedStyle(() => {
     const { x, y, width, height } = photoRect(zoom.get(), frame);
     return {
       transform: [
@@ -39,17 +42,17 @@ export function ZoomedPhoto({ photo, stage, zoom, isDetailed }: ZoomedPhotoProps
   });
 
   return (
-    <Animated.View testID={`photo-${photo.rank}`} style={[fitted, placement]}>
+    <Animated.View testID={testID} style={[fitted, zoomStyle]}>
       <PhotoRegion photo={photo} region={WHOLE_BOX} originalUri={originalUri} style={StyleSheet.absoluteFill}>
-        {isDetailed && originalUri !== undefined && (
+        {isHighResolution && layerScale > 1 && originalUri !== undefined && (
           <View
             style={{
-              width: fitted.width * growth,
-              height: fitted.height * growth,
-              transform: [{ scale: 1 / growth }],
+              width: fitted.width * layerScale,
+              height: fitted.height * layerScale,
+              transform: [{ scale: 1 / layerScale }],
             }}
           >
-            <PhotoLayer uri={originalUri} />
+            <PhotoLayer uri={originalUri} cachePolicy="none" />
           </View>
         )}
       </PhotoRegion>

@@ -2,94 +2,116 @@ import { Gesture } from 'react-native-gesture-handler';
 import { useSharedValue, withTiming, type SharedValue } from 'react-native-reanimated';
 import { scheduleOnRN } from 'react-native-worklets';
 
-import { duration } from '@/theme';
 import { clamp } from '@/utils/boxes';
 import { confined, photoPointAt, pinned, STEP_SCALE, WHOLE_PHOTO, type Frame, type Zoom } from '@/utils/zoom';
 
-import { glide } from './useZoom';
+import { animateZoom, STAGE_TIMING } from './useZoom';
 
 interface StageGestureOptions {
   frame: Frame;
   zoom: SharedValue<Zoom>;
-  /** The rank in the middle of the stage, with a fraction during a swipe. */
-  rankInView: SharedValue<number>;
-  /** Points from one rank's photo to the next, negative where the next lies to the left. */
-  pageStep: number;
+  /** The rank at the centre of the stage, fractional during a swipe. */
+  pagePosition: SharedValue<number>;
+  /** Offset in points from one rank's page to the next, negative in a right-to-left layout. */
+  pageStride: number;
   rank: number;
-  total: number;
-  onRank: (rank: number) => void;
-  onFlip: (isFlipped: boolean) => void;
+  photoCount: number;
+  onRankChange: (rank: number) => void;
+  onFlipChange: (isFlipped: boolean) => void;
 }
 
-/** Half of the systems' long press, because a flip is repeated many times in a row. */
-const HOLD_MS = 250;
-/** Points that a finger may slip during a tap: Android's touch slop, rounded up. */
+/** Half of the system's long-press duration, because a flip is repeated many times in a row. */
+const LONG_PRESS_MS = 250;
+/** Android's touch slop in points, rounded up. */
 const TAP_SLOP = 10;
-/** A swipe counts once it has gone, or in this many seconds would go, this share of the stage. */
-const COAST_SECONDS = 0.15;
-const SWIPE_SHARE = 0.25;
-/** The first and last photos give way by this share, to show that nothing lies beyond. */
-const END_GIVE = 0.12;
+/** Width in points of the screen edges where the system's back gesture starts. */
+const BACK_GESTURE_INSET = 20;
+/** A released pan continues for this long at its final velocity; about half of the animation's duration. */
+const FLING_SECONDS = 0.15;
+/** Fraction of a page that a pan, including its fling, must cover to change the rank. */
+const SWIPE_THRESHOLD = 0.25;
+/** Fraction of a page by which the first and last pages overscroll. */
+const OVERSCROLL = 0.12;
+/** A pinch that ends below this scale resets, because the photo looks unzoomed but would block swipes. */
+const MIN_ZOOMED_SCALE = 1.1;
 
-/** Pinch and double tap zoom. A drag moves a zoomed photo, as a tap does, and otherwise changes rank. A hold flips. */
+/**
+ * Pinch and double tap zoom. Pan and tap move a zoomed photo; on an unzoomed one, pan changes the rank.
+ * A long press flips to the baseline until it ends.
+ */
 export function useStageGesture({
   frame,
   zoom,
-  rankInView,
-  pageStep,
+  pagePosition,
+  pageStride,
   rank,
-  total,
-  onRank,
-  onFlip,
+  photoCount,
+  onRankChange,
+  onFlipChange,
 }: StageGestureOptions) {
-  const grip = useSharedValue({ x: 0, y: 0 });
+  /** The photo point that stays under the fingers. */
+  const anchor = useSharedValue({ x: 0, y: 0 });
+  /** Fixed when a pan starts, so that a zoom animation that ends during the pan cannot change its mode. */
+  const isPaging = useSharedValue(false);
 
   const pinch = Gesture.Pinch()
-    .onStart(({ focalX, focalY }) => grip.set(photoPointAt({ x: focalX, y: focalY }, zoom.get(), frame)))
+    .onStart(({ focalX, focalY }) => anchor.set(photoPointAt({ x: focalX, y: focalY }, zoom.get(), frame)))
     .onChange(({ focalX, focalY, scaleChange, numberOfPointers }) => {
-      // As one finger lifts, the focal point jumps to the other.
+      // When one finger lifts, the focal point jumps to the other.
       if (numberOfPointers < 2) return;
-      zoom.set(pinned(grip.get(), { x: focalX, y: focalY }, zoom.get().scale * scaleChange, frame));
-    });
-
-  const drag = Gesture.Pan()
-    .maxPointers(1)
-    .onStart(({ x, y }) => grip.set(photoPointAt({ x, y }, zoom.get(), frame)))
-    .onUpdate(({ x, y, translationX }) => {
-      const { scale } = zoom.get();
-      if (scale > 1) zoom.set(pinned(grip.get(), { x, y }, scale, frame));
-      else rankInView.set(clamp(rank - translationX / pageStep, 1 - END_GIVE, total + END_GIVE));
+      zoom.set(pinned(anchor.get(), { x: focalX, y: focalY }, zoom.get().scale * scaleChange, frame));
     })
-    .onEnd(({ translationX, velocityX }, isComplete) => {
-      const travel = -(translationX + velocityX * COAST_SECONDS) / pageStep;
-      const isSwipe = isComplete && zoom.get().scale === 1 && Math.abs(travel) > SWIPE_SHARE;
-      const next = isSwipe ? clamp(rank + Math.sign(travel), 1, total) : rank;
-      rankInView.set(
-        withTiming(next, { duration: duration.quick }, (isFinished) => {
-          if (isFinished && next !== rank) scheduleOnRN(onRank, next);
-        }),
-      );
+    .onEnd(() => {
+      if (zoom.get().scale < MIN_ZOOMED_SCALE) zoom.set(animateZoom(WHOLE_PHOTO));
     });
 
-  const hold = Gesture.LongPress()
-    .minDuration(HOLD_MS)
+  const pan = Gesture.Pan()
+    .maxPointers(1)
+    .hitSlop({ horizontal: -BACK_GESTURE_INSET })
+    .onStart(({ x, y }) => {
+      isPaging.set(zoom.get().scale === 1);
+      anchor.set(photoPointAt({ x, y }, zoom.get(), frame));
+    })
+    .onUpdate(({ x, y, translationX }) => {
+      if (isPaging.get()) {
+        pagePosition.set(clamp(rank - translationX / pageStride, 1 - OVERSCROLL, photoCount + OVERSCROLL));
+      } else {
+        zoom.set(pinned(anchor.get(), { x, y }, zoom.get().scale, frame));
+      }
+    })
+    .onEnd(({ x, y, translationX, velocityX, velocityY }, isSuccess) => {
+      if (isPaging.get()) {
+        const pageDelta = -(translationX + velocityX * FLING_SECONDS) / pageStride;
+        const isSwipe = isSuccess && Math.abs(pageDelta) > SWIPE_THRESHOLD;
+        const nextRank = isSwipe ? clamp(rank + Math.sign(pageDelta), 1, photoCount) : rank;
+        pagePosition.set(withTiming(nextRank, STAGE_TIMING));
+        if (nextRank !== rank) scheduleOnRN(onRankChange, nextRank);
+      } else if (isSuccess) {
+        const flingEnd = { x: x + velocityX * FLING_SECONDS, y: y + velocityY * FLING_SECONDS };
+        zoom.set(animateZoom(pinned(anchor.get(), flingEnd, zoom.get().scale, frame)));
+      }
+    });
+
+  const longPress = Gesture.LongPress()
+    .minDuration(LONG_PRESS_MS)
+    // Android also applies `maxDistance` after activation, where a drifting finger would end the flip.
     .maxDistance(frame.stage.width)
-    .onStart(() => scheduleOnRN(onFlip, true))
-    .onEnd(() => scheduleOnRN(onFlip, false));
+    .onStart(() => scheduleOnRN(onFlipChange, true))
+    .onEnd(() => scheduleOnRN(onFlipChange, false));
 
   const doubleTap = Gesture.Tap()
     .numberOfTaps(2)
     .onStart(({ x, y }) => {
-      const closer = pinned(photoPointAt({ x, y }, zoom.get(), frame), { x, y }, STEP_SCALE, frame);
-      zoom.set(glide(zoom.get().scale > 1 ? WHOLE_PHOTO : closer));
+      const zoomedIn = pinned(photoPointAt({ x, y }, zoom.get(), frame), { x, y }, STEP_SCALE, frame);
+      zoom.set(animateZoom(zoom.get().scale > 1 ? WHOLE_PHOTO : zoomedIn));
     });
 
   const tap = Gesture.Tap()
     .maxDistance(TAP_SLOP)
     .onStart(({ x, y }) => {
-      const tapped = photoPointAt({ x, y }, zoom.get(), frame);
-      zoom.set(glide(confined({ ...tapped, scale: zoom.get().scale }, frame)));
+      const tappedPoint = photoPointAt({ x, y }, zoom.get(), frame);
+      zoom.set(animateZoom(confined({ ...tappedPoint, scale: zoom.get().scale }, frame)));
     });
 
-  return Gesture.Race(Gesture.Simultaneous(pinch, drag), hold, Gesture.Exclusive(doubleTap, tap));
+  return Gesture.Race(Gesture.Simultaneous(pinch, pan), longPress, Gesture.Exclusive(doubleTap, tap));
 }

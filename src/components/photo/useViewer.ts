@@ -4,49 +4,53 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { announce, useHaptics } from '@/components/ui';
-import { placesOf, subjectOf } from '@/services/evidence/places';
-import { rivalOf } from '@/services/evidence/rival';
+import { getBaseline } from '@/services/evidence/baseline';
+import { findSubject, getFlawBoxes } from '@/services/evidence/regions';
 import type { ComparedPhoto } from '@/types';
 import { unionOf } from '@/utils/boxes';
 
 import { useZoom } from './useZoom';
 
-/** What Photo Detail is showing, and the moves that its gestures and its buttons share. */
-export function useViewer(photos: ComparedPhoto[], photo: ComparedPhoto, firstPerson: number) {
+/** The state of Photo Detail, and the actions that its gestures and its buttons have in common. */
+export function useViewer(photos: ComparedPhoto[], photo: ComparedPhoto, initialPerson: number) {
   const { t } = useTranslation();
   const haptics = useHaptics();
-  const view = useZoom(photo, subjectOf(photo, firstPerson)?.box);
+  const zoomState = useZoom(photo, findSubject(photo, initialPerson)?.box);
   const [isFlipped, setIsFlipped] = useState(false);
-  const [flaw, setFlaw] = useState<FlawCode>();
+  const [highlightedFlaw, setHighlightedFlaw] = useState<FlawCode>();
   const [isExpanded, setIsExpanded] = useState(false);
-  const rival = rivalOf(photo, photos);
+  const baseline = getBaseline(photo, photos);
 
   return {
-    ...view,
+    ...zoomState,
     photos,
     photo,
-    rival,
-    inView: isFlipped ? rival : photo,
+    baseline,
+    visiblePhoto: isFlipped ? baseline : photo,
     isFlipped,
     isExpanded,
     setIsExpanded,
-    flaw,
-    places: flaw ? placesOf(photo, flaw) : [],
+    highlightedFlaw,
 
     showRank(rank: number) {
-      setFlaw(undefined);
+      setHighlightedFlaw(undefined);
       setIsFlipped(false);
       router.setParams({ id: photos[rank - 1].id });
     },
-    flip(isWanted: boolean) {
+    setFlipped(value: boolean) {
       haptics.tick();
-      setIsFlipped(isWanted);
+      setIsFlipped(value);
     },
-    /** Highlights a flaw that has places, and zooms to them. With none, it shows the whole photo again. */
-    highlight(next?: FlawCode) {
-      setFlaw(next);
-      view.focusOn(next && unionOf(placesOf(photo, next)));
-      if (next) announce(t('photo.flawPlace', { flaw: t(`flaws.${next}`) }));
+    /** `flaw` must have at least one box. */
+    toggleHighlight(flaw: FlawCode) {
+      if (flaw === highlightedFlaw) {
+        setHighlightedFlaw(undefined);
+        zoomState.resetZoom();
+        return;
+      }
+      setHighlightedFlaw(flaw);
+      zoomState.zoomToBox(unionOf(getFlawBoxes(photo, flaw)));
+      announce(t('photo.flawPlace', { flaw: t(`flaws.${flaw}`) }));
     },
   };
 }

@@ -1,20 +1,23 @@
 import type { UnitBox } from '@winnow/contract';
 import { useState } from 'react';
 import type { LayoutChangeEvent } from 'react-native';
-import { useAnimatedReaction, useSharedValue, withTiming } from 'react-native-reanimated';
+import { Easing, useAnimatedReaction, useSharedValue, withTiming } from 'react-native-reanimated';
 import { scheduleOnRN } from 'react-native-worklets';
 
 import { duration } from '@/theme';
 import type { Size } from '@/types';
 import { WHOLE_PHOTO, zoomedTo, type Zoom } from '@/utils/zoom';
 
-export function glide(to: Zoom): Zoom {
+/** Starts at full speed, so that an animation continues the movement of the finger that it follows. */
+export const STAGE_TIMING = { duration: duration.calm, easing: Easing.out(Easing.cubic) };
+
+export function animateZoom(target: Zoom): Zoom {
   'worklet';
-  return withTiming({ ...to }, { duration: duration.calm });
+  return withTiming({ ...target }, STAGE_TIMING);
 }
 
-/** One zoom for every photo on the stage, so that stepping or flipping shows the same part of each. */
-export function useZoom({ width, height }: Size, firstFocus?: UnitBox) {
+/** One zoom shared by all photos on the stage, so that paging and flipping show the same region of each. */
+export function useZoom({ width, height }: Size, initialFocus?: UnitBox) {
   const zoom = useSharedValue(WHOLE_PHOTO);
   const [stage, setStage] = useState<Size>();
   const [isZoomed, setIsZoomed] = useState(false);
@@ -23,8 +26,8 @@ export function useZoom({ width, height }: Size, firstFocus?: UnitBox) {
 
   useAnimatedReaction(
     () => zoom.get().scale > 1,
-    (now, before) => {
-      if (now !== before) scheduleOnRN(setIsZoomed, now);
+    (current, previous) => {
+      if (current !== previous) scheduleOnRN(setIsZoomed, current);
     },
   );
 
@@ -34,13 +37,15 @@ export function useZoom({ width, height }: Size, firstFocus?: UnitBox) {
     frame,
     isZoomed,
     measureStage({ nativeEvent: { layout } }: LayoutChangeEvent) {
-      // A browser reports no size while another screen covers this one.
+      // The zoom geometry divides by the stage size.
       if (layout.height === 0) return;
-      const measured = { width: layout.width, height: layout.height };
-      if (!stage && firstFocus) zoom.set(zoomedTo(firstFocus, { photo, stage: measured }));
-      setStage(measured);
+      const stageSize = { width: layout.width, height: layout.height };
+      if (!stage && initialFocus) zoom.set(zoomedTo(initialFocus, { photo, stage: stageSize }));
+      setStage(stageSize);
     },
-    /** Glides to a place on the photo or, with none, back to the whole of it. */
-    focusOn: (box?: UnitBox) => zoom.set(glide(box && frame ? zoomedTo(box, frame) : WHOLE_PHOTO)),
+    zoomToBox(box: UnitBox) {
+      if (frame) zoom.set(animateZoom(zoomedTo(box, frame)));
+    },
+    resetZoom: () => zoom.set(animateZoom(WHOLE_PHOTO)),
   };
 }

@@ -2,7 +2,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { Card, Icon, IconButton, Tappable, Text } from '@/components/ui';
-import { coverRegion } from '@/services/evidence/places';
+import { computeCoverRegion } from '@/services/evidence/regions';
 import { radius, space } from '@/theme';
 import type { ComparedPhoto } from '@/types';
 
@@ -13,12 +13,12 @@ import { usePhotoShare } from './usePhotoShare';
 /** The user's own pick, where it is not the winner. It stands above the ranking, which stays as it was. */
 export function MyPickCard({ photo }: { photo: ComparedPhoto }) {
   const { t } = useTranslation();
-  const { note, shareOriginal } = usePhotoShare(photo);
+  const { unavailableReason, shareOriginal } = usePhotoShare(photo);
 
   return (
     <Card style={styles.card}>
       <Tappable onPress={() => openPhoto(photo)} style={styles.link}>
-        <PhotoRegion photo={photo} region={coverRegion(photo, 1)} style={styles.thumbnail} />
+        <PhotoRegion photo={photo} region={computeCoverRegion(photo, 1)} style={styles.thumbnail} />
         <View style={styles.words}>
           <View style={styles.title}>
             <Icon name="heart" size={16} tone="accentText" />
@@ -27,14 +27,14 @@ export function MyPickCard({ photo }: { photo: ComparedPhoto }) {
             </Text>
           </View>
           <Text variant="small" tone="textSecondary">
-            {note ?? t('results.myPickRank', { rank: photo.rank })}
+            {unavailableReason ?? t('results.myPickRank', { rank: photo.rank })}
           </Text>
         </View>
       </Tappable>
       <IconButton
         icon="share-outline"
         label={t('results.shareMyPick')}
-        disabled={note !== undefined}
+        disabled={unavailableReason !== undefined}
         onPress={shareOriginal}
       />
     </Card>

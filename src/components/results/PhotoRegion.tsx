@@ -1,5 +1,5 @@
 import type { UnitBox } from '@winnow/contract';
-import { Image } from 'expo-image';
+import { Image, type ImageProps } from 'expo-image';
 import { StyleSheet, View, type ViewProps } from 'react-native';
 
 import { DirectedView, Icon } from '@/components/ui';
@@ -40,13 +40,22 @@ export function PhotoRegion({ photo, region, originalUri, style, children, ...pr
   );
 }
 
-/** Fills its parent. It stays out of the disk cache, where a copy would outlive a deleted comparison. */
-export function PhotoLayer({ uri }: { uri: string }) {
+interface PhotoLayerProps extends Pick<ImageProps, 'blurRadius'> {
+  uri: string;
+  /** Never the disk cache, where a copy would outlive a deleted comparison. */
+  cachePolicy?: 'memory' | 'none';
+}
+
+/** A decorative image that fills its parent. */
+export function PhotoLayer({ uri, cachePolicy = 'memory', blurRadius }: PhotoLayerProps) {
   return (
     <Image
       source={{ uri }}
       accessibilityLabel=""
-      cachePolicy="memory"
+      cachePolicy={cachePolicy}
+      blurRadius={blurRadius}
+      // Without this, iOS decodes and caches a file at full size: 48 MB for each 12-megapixel original.
+      enforceEarlyResizing
       transition={duration.quick}
       style={StyleSheet.absoluteFill}
     />

@@ -15,8 +15,7 @@ import { useAppSize } from '@/hooks/useAppSize';
 import { useSelection } from '@/hooks/useSelection';
 import type { Comparison } from '@/types';
 
-import { FacesInvitation } from './FacesInvitation';
-import { HonestCalls } from './HonestCalls';
+import { FacesLink } from './FacesLink';
 import { MyPickCard } from './MyPickCard';
 import { RankedRow } from './RankedRow';
 import { ShareActions } from './ShareActions';
@@ -39,17 +38,17 @@ export function Results({ comparison, isSaved }: { comparison: Comparison; isSav
     }),
   );
 
-  function startAnother() {
+  function startNewComparison() {
     selection.clear();
     router.dismissTo('/');
     router.push('/picker');
   }
 
   // In large text a footer would cover a third of a small screen, so the actions scroll with the rest.
-  const share = <ShareActions photo={winner} label={t('results.shareWinner')} />;
+  const shareActions = <ShareActions photo={winner} label={t('results.shareWinner')} />;
 
   return (
-    <Screen header={<Header title={t('results.title')} />} footer={!isTextLarge && share}>
+    <Screen header={<Header title={t('results.title')} />} footer={!isTextLarge && shareActions}>
       {!isSaved && (
         <Notice
           icon="alert-circle-outline"
@@ -61,15 +60,19 @@ export function Results({ comparison, isSaved }: { comparison: Comparison; isSav
       <Appear>
         <WinnerCard comparison={comparison} />
       </Appear>
-      {isTextLarge && share}
-      <HonestCalls photos={comparison.photos} />
-      <FacesInvitation comparison={comparison} />
+      {isTextLarge && shareActions}
+      <FacesLink comparison={comparison} />
       <ListGroup title={t('results.others')}>
         {others.map((photo) => (
           <RankedRow key={photo.id} photo={photo} isMyPick={photo === myPick} />
         ))}
       </ListGroup>
-      <Button variant="secondary" icon="add" label={t('results.newComparison')} onPress={startAnother} />
+      <Button
+        variant="secondary"
+        icon="add"
+        label={t('results.newComparison')}
+        onPress={startNewComparison}
+      />
       <AutomaticNote />
     </Screen>
   );

@@ -11,28 +11,29 @@ import { usePhotoShare } from './usePhotoShare';
 export function ShareActions({ photo, label }: { photo: ComparedPhoto; label: string }) {
   const { t } = useTranslation();
   const isRow = !useAppSize().isTextLarge;
-  const { note, isCopying, shareOriginal, shareCopy } = usePhotoShare(photo);
-  const isGone = note !== undefined;
+  const { unavailableReason, pendingAction, shareOriginal, shareCopy } = usePhotoShare(photo);
+  const isUnavailable = unavailableReason !== undefined;
 
   return (
     <View style={styles.stack}>
-      {isGone && <Note icon="alert-circle-outline" text={note} centered />}
+      {isUnavailable && <Note icon="alert-circle-outline" text={unavailableReason} centered />}
       <View style={[styles.stack, isRow && styles.row]}>
         <Button
           label={label}
           icon="share-outline"
-          disabled={isGone}
+          busy={pendingAction === 'share'}
+          disabled={isUnavailable}
           onPress={shareOriginal}
-          style={isRow && styles.main}
+          style={isRow && styles.primary}
         />
         <Button
           compact
           variant="secondary"
           label={t('results.shareWithoutLocation')}
-          busy={isCopying}
-          disabled={isGone}
+          busy={pendingAction === 'shareWithoutLocation'}
+          disabled={isUnavailable}
           onPress={shareCopy}
-          style={isRow && styles.second}
+          style={isRow && styles.secondary}
         />
       </View>
     </View>
@@ -42,6 +43,6 @@ export function ShareActions({ photo, label }: { photo: ComparedPhoto; label: st
 const styles = StyleSheet.create({
   stack: { gap: space.sm },
   row: { flexDirection: 'row' },
-  main: { flex: 3 },
-  second: { flex: 2 },
+  primary: { flex: 3, paddingHorizontal: space.sm },
+  secondary: { flex: 2, paddingHorizontal: space.sm },
 });

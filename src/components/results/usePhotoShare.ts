@@ -7,21 +7,27 @@ import type { ComparedPhoto } from '@/types';
 
 import { useOriginalNote } from './useOriginalNote';
 
-/** The two ways to share a photo, with their failures shown. `note` says why neither can be used. */
+type ShareAction = 'share' | 'shareWithoutLocation';
+
+/** The two share actions for `photo`, which show a toast on failure. */
 export function usePhotoShare(photo: ComparedPhoto) {
   const { t } = useTranslation();
-  const { share, shareWithoutLocation } = useShare();
-  const [isCopying, setIsCopying] = useState(false);
-  const showFailure = toastFailure(t('results.shareFailed'));
+  const actions = useShare();
+  const [pendingAction, setPendingAction] = useState<ShareAction>();
+
+  async function runAction(action: ShareAction) {
+    if (actions.isSharing) return;
+    setPendingAction(action);
+    await actions[action](photo).catch(toastFailure(t('results.shareFailed')));
+    setPendingAction(undefined);
+  }
 
   return {
-    note: useOriginalNote(photo),
-    isCopying,
-    shareOriginal: () => share(photo).catch(showFailure),
-    async shareCopy() {
-      setIsCopying(true);
-      await shareWithoutLocation(photo).catch(showFailure);
-      setIsCopying(false);
-    },
+    /** Defined if the original is unavailable, which disables both actions. */
+    unavailableReason: useOriginalNote(photo),
+    /** Either action can take seconds: an original may be in the cloud, and a copy is encoded at full size. */
+    pendingAction,
+    shareOriginal: () => runAction('share'),
+    shareCopy: () => runAction('shareWithoutLocation'),
   };
 }

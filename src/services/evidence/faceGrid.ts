@@ -1,48 +1,43 @@
-import type { FlawCode, Subject } from '@winnow/contract';
+import type { FlawCode } from '@winnow/contract';
 
 import type { ComparedPhoto } from '@/types';
 
-import { subjectOf } from './places';
+import { findSubject } from './regions';
 
-/** Gravest first. */
+/** In descending order of severity. */
 export const FACE_BADGES = ['blink', 'away', 'blur', 'unknown', 'absent'] as const;
 export type FaceBadge = (typeof FACE_BADGES)[number];
 
-/** The numbers of everyone who is a subject in any photo. Empty for a reply that names no subjects. */
-export function peopleIn(photos: ComparedPhoto[]): number[] {
-  const people = photos.flatMap(({ subjects = [] }) => subjects.map(({ person }) => person));
-  return [...new Set(people)].sort((a, b) => a - b);
+function hasFlaw(photo: ComparedPhoto, person: number, flaw: FlawCode): boolean {
+  if (photo.subjects?.length === 1) return photo.flaws.includes(flaw);
+  return (photo.flawPlaces ?? []).some((location) => location.flaw === flaw && location.person === person);
 }
 
-export function badgesOf(photo: ComparedPhoto, person: number): FaceBadge[] {
-  const subject = subjectOf(photo, person);
+export function getBadges(photo: ComparedPhoto, person: number): FaceBadge[] {
+  const subject = findSubject(photo, person);
   if (!subject) return ['absent'];
 
-  const isAlone = photo.subjects?.length === 1;
-  const has = (flaw: FlawCode) =>
-    isAlone
-      ? photo.flaws.includes(flaw)
-      : photo.flawPlaces?.some((place) => place.flaw === flaw && place.person === person);
-  const isBlinking = subject.eyes === 'closed' || has('eyes_closed');
-  const applies = {
-    blink: isBlinking,
-    away: has('looking_away'),
-    blur: has('face_blur'),
-    unknown: subject.eyes === 'unknown' && !isBlinking,
-    absent: false,
-  };
-  return FACE_BADGES.filter((badge) => applies[badge]);
+  const isBlinking = subject.eyes === 'closed' || hasFlaw(photo, person, 'eyes_closed');
+  const badges: FaceBadge[] = [];
+  if (isBlinking) badges.push('blink');
+  if (hasFlaw(photo, person, 'looking_away')) badges.push('away');
+  if (hasFlaw(photo, person, 'face_blur')) badges.push('blur');
+  if (subject.eyes === 'unknown' && !isBlinking) badges.push('unknown');
+  return badges;
 }
 
-/** The best photos, each with only as many of its subjects as it takes to show `count` faces in all. */
-export function firstFaces(
-  ranked: ComparedPhoto[],
-  count: number,
-): (ComparedPhoto & { subjects: Subject[] })[] {
-  let wanted = count;
-  return ranked.flatMap((photo) => {
-    const subjects = photo.subjects?.slice(0, wanted) ?? [];
-    wanted -= subjects.length;
-    return subjects.length > 0 ? { ...photo, subjects } : [];
-  });
+/**
+ * The person numbers in row order, empty for a reply without subjects. People who blink come first, so that
+ * they are visible without scrolling, then those seen in the most photos.
+ */
+export function listPeople(photos: ComparedPhoto[]): number[] {
+  const people = new Set(photos.flatMap(({ subjects = [] }) => subjects.map(({ person }) => person)));
+  return [...people]
+    .map((person) => ({
+      person,
+      blinkCount: photos.filter((photo) => getBadges(photo, person).includes('blink')).length,
+      photoCount: photos.filter((photo) => findSubject(photo, person)).length,
+    }))
+    .sort((a, b) => b.blinkCount - a.blinkCount || b.photoCount - a.photoCount || a.person - b.person)
+    .map(({ person }) => person);
 }

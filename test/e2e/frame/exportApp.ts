@@ -13,19 +13,19 @@ import { API_PATH } from './site';
  */
 const METRO_FOLDER = path.join(ROOT, 'out/metro');
 
-/** Builds the browser preview. With `E2E_REUSE` set, the run's last build serves again. */
-export default async function exportApp(): Promise<void> {
+/** Builds the browser preview, unless `E2E_REUSE` is set and this run has a previous build. */
+export async function exportApp(): Promise<void> {
   if (process.env.E2E_REUSE && existsSync(path.join(APP_FOLDER, 'index.html'))) return;
 
   await mkdir(METRO_FOLDER, { recursive: true });
-  const inherited = Object.entries(process.env).filter(([name]) => !name.startsWith('EXPO_PUBLIC_'));
+  const inheritedEnv = Object.entries(process.env).filter(([name]) => !name.startsWith('EXPO_PUBLIC_'));
   await promisify(execFile)(
     'npx',
     ['expo', 'export', '--platform', 'web', '--max-workers', '2', '--output-dir', APP_FOLDER],
     {
       cwd: path.join(ROOT, 'dev'),
       env: {
-        ...Object.fromEntries(inherited),
+        ...Object.fromEntries(inheritedEnv),
         TMPDIR: METRO_FOLDER,
         EXPO_PUBLIC_API_URL: API_PATH,
         EXPO_NO_DOTENV: '1',

@@ -2,14 +2,15 @@ import type { IconName } from '@/components/ui';
 import type { FaceBadge } from '@/services/evidence/faceGrid';
 import { useTheme, type Tint } from '@/theme';
 
-/** Each badge has an icon of its own, so that colour is never the only sign. */
-export function useBadgeLooks(): Record<FaceBadge, { icon: IconName; tint: Tint }> {
+/** Each badge has a distinct icon, so that none relies on colour alone. */
+export function useBadgeStyles(): Record<FaceBadge, { icon: IconName; tint: Tint }> {
   const { colors } = useTheme();
   return {
-    blink: { icon: 'eye-off', tint: { background: colors.accent, text: colors.onAccent } },
+    // Not the accent colour, which marks the winner's column.
+    blink: { icon: 'eye-off', tint: { background: colors.danger, text: colors.onDanger } },
     away: { icon: 'arrow-redo', tint: colors.verdict.Weak },
     blur: { icon: 'water', tint: colors.verdict.Shareable },
-    unknown: { icon: 'help', tint: { background: colors.photoBadge, text: colors.onPhotoBadge } },
+    unknown: { icon: 'help', tint: { background: colors.textSecondary, text: colors.page } },
     absent: { icon: 'person-remove-outline', tint: { background: colors.fill, text: colors.textSecondary } },
   };
 }
