@@ -1,14 +1,23 @@
 import { REQUEST_TIMEOUT_MS } from '@winnow/contract';
-import axios from 'axios';
+import axios, { type AxiosRequestConfig } from 'axios';
 
-import { toApiError } from './errors';
+import { ApiError, toApiError } from './errors';
 
-/** Every failure of a request is an `ApiError`. */
-export const client = axios.create({
-  baseURL: process.env.EXPO_PUBLIC_API_URL,
-  timeout: REQUEST_TIMEOUT_MS,
-});
+const client = axios.create({ baseURL: process.env.EXPO_PUBLIC_API_URL });
 
-client.interceptors.response.use(undefined, async (error: unknown) => {
-  throw await toApiError(error);
-});
+/** Posts `form` to `path` and returns the response body. Rejects only with an `ApiError`. */
+export async function postForm<Body>(
+  path: string,
+  form: FormData,
+  config: AxiosRequestConfig & { signal: AbortSignal },
+): Promise<Body> {
+  // On iOS the `timeout` option of axios is an idle timeout, which a slow upload keeps resetting.
+  const timeoutSignal = AbortSignal.timeout(REQUEST_TIMEOUT_MS);
+  const signal = AbortSignal.any([config.signal, timeoutSignal]);
+  try {
+    const response = await client.post<Body>(path, form, { ...config, signal });
+    return response.data;
+  } catch (error) {
+    throw timeoutSignal.aborted ? new ApiError('timeout', error) : await toApiError(error);
+  }
+}

@@ -2,7 +2,7 @@ import { compareReplySchema, type CompareReply, type PhotoHint, type Purpose } f
 
 import type { Files } from '@/services/types';
 
-import { client } from './client';
+import { postForm } from './client';
 import { ApiError } from './errors';
 
 interface CompareRequest {
@@ -14,26 +14,26 @@ interface CompareRequest {
   onSent(): void;
 }
 
-async function post(files: Files, { photos, purpose, language, signal, onSent }: CompareRequest) {
+async function postPhotos(files: Files, { photos, purpose, language, signal, onSent }: CompareRequest) {
   const form = new FormData();
   form.append('purpose', purpose);
   form.append('language', language);
   form.append('hints', JSON.stringify(photos.map(({ hint }) => hint)));
   for (const { uri } of photos) await files.attach(form, 'photos', uri);
 
-  const { data } = await client.post<unknown>('/compare', form, {
+  const body = await postForm<unknown>('/compare', form, {
     signal,
     onUploadProgress: ({ progress }) => {
       if (progress === 1) onSent();
     },
   });
-  return compareReplySchema(photos.length).safeParse(data);
+  return compareReplySchema(photos.length).safeParse(body);
 }
 
-/** Asks the server to rank the photos. A malformed reply gets one more try. */
+/** Posts `request.photos` to `/compare`. Retries once if the reply fails validation. */
 export async function requestComparison(files: Files, request: CompareRequest): Promise<CompareReply> {
-  const first = await post(files, request);
-  const reply = first.success ? first : await post(files, request);
+  const firstReply = await postPhotos(files, request);
+  const reply = firstReply.success ? firstReply : await postPhotos(files, request);
   if (!reply.success) throw new ApiError('malformed', reply.error);
   return reply.data;
 }

@@ -1,8 +1,8 @@
 import type { Files } from '@/services/types';
 
-import { client } from './client';
+import { postForm } from './client';
 
-/** Sends one small copy, and returns the enhanced JPEG. */
+/** Posts the JPEG at `uri` to `/enhance` and returns the enhanced JPEG. */
 export async function requestEnhancement(
   files: Files,
   uri: string,
@@ -10,10 +10,10 @@ export async function requestEnhancement(
 ): Promise<Uint8Array<ArrayBuffer>> {
   const form = new FormData();
   await files.attach(form, 'photo', uri);
-  const { data } = await client.post<ArrayBuffer>('/enhance', form, {
+  const body = await postForm<ArrayBuffer>('/enhance', form, {
     signal,
     responseType: 'arraybuffer',
     headers: { Accept: 'image/jpeg' },
   });
-  return new Uint8Array(data);
+  return new Uint8Array(body);
 }

@@ -1,5 +1,5 @@
 import NetInfo from '@react-native-community/netinfo';
-import { AxiosError, HttpStatusCode, isAxiosError, isCancel } from 'axios';
+import { HttpStatusCode, isAxiosError, isCancel } from 'axios';
 
 // By default netinfo polls a third party's host to learn whether the internet is reachable.
 NetInfo.configure({ reachabilityShouldRun: () => false });
@@ -21,16 +21,13 @@ function codeOfStatus(status: number): ApiErrorCode {
   return status < HttpStatusCode.InternalServerError ? 'refused' : 'server';
 }
 
-async function codeOf(error: unknown): Promise<ApiErrorCode> {
-  if (isAxiosError(error)) {
-    if (error.response) return codeOfStatus(error.response.status);
-    if (error.code === AxiosError.ECONNABORTED) return 'timeout';
-  }
+async function getErrorCode(error: unknown): Promise<ApiErrorCode> {
+  if (isAxiosError(error) && error.response) return codeOfStatus(error.response.status);
   if (isCancel(error)) return 'cancelled';
-  // Asked only now, because a device that calls itself offline can still reach a local server.
+  // Checked only after a failure, because a device that reports no connection can still reach a local server.
   const { isConnected } = await NetInfo.refresh();
   return isConnected === false ? 'offline' : 'server';
 }
 
 export const toApiError = async (error: unknown): Promise<ApiError> =>
-  new ApiError(await codeOf(error), error);
+  new ApiError(await getErrorCode(error), error);

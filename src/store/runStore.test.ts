@@ -154,17 +154,20 @@ describe('a failure', () => {
     expectNothingSpent(app);
   });
 
-  test('comes after 30 s of silence', async () => {
+  test('is a timeout when the request is still pending after 30 s', async () => {
+    const timeoutController = new AbortController();
+    const createTimeoutSignal = jest
+      .spyOn(AbortSignal, 'timeout')
+      .mockReturnValueOnce(timeoutController.signal);
     server.behave('slow');
     const app = await launch();
     await pick(app);
-    const timers = jest.spyOn(globalThis, 'setTimeout');
     act(() => void app.current.start('pet'));
     await until(() => expect(server.requests).toHaveLength(1));
-    const [expire] = timers.mock.calls.find(([, delay]) => delay === 30_000);
-    timers.mockRestore();
-    expire();
 
+    timeoutController.abort();
+
+    expect(createTimeoutSignal).toHaveBeenCalledWith(30_000);
     expect(await runEnds(app)).toEqual({ status: 'failed', errorCode: 'timeout' });
     expectNothingSpent(app);
   });

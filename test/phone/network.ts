@@ -28,7 +28,6 @@ export class PhoneFormData {
 
 /** As much of XMLHttpRequest as axios uses, sending to `device.serverUrl`. */
 export class PhoneRequest {
-  timeout = 0;
   onloadend = null;
   private sending?: ClientRequest;
   private onProgress?: (event: object) => void;
@@ -48,10 +47,6 @@ export class PhoneRequest {
     if (!device.isOnline) return this.onerror({});
     const body = Buffer.from(`${form.parts.join('')}--${BOUNDARY}--\r\n`);
     const headers = { 'content-type': `multipart/form-data; boundary=${BOUNDARY}` };
-    const timer = setTimeout(() => {
-      this.ontimeout();
-      this.abort();
-    }, this.timeout);
 
     this.sending = request(
       device.serverUrl + this.path,
@@ -66,7 +61,7 @@ export class PhoneRequest {
         this.onloadend();
       },
     );
-    this.sending.on('error', () => this.onerror({})).on('close', () => clearTimeout(timer));
+    this.sending.on('error', () => this.onerror({}));
     this.sending.end(body, () =>
       this.onProgress?.({ loaded: body.length, total: body.length, lengthComputable: true }),
     );
