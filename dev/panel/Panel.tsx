@@ -31,7 +31,9 @@ export function Panel() {
         <h3>Plan and access</h3>
         <div className="row">
           <span>Free runs used today: {total - left}</span>
-          <button onClick={() => useUsageStore.setState({ comparisonsUsed: 0 })}>Reset quota</button>
+          <button onClick={() => useUsageStore.setState(useUsageStore.getInitialState(), true)}>
+            Reset quota
+          </button>
         </div>
         <label className="row">
           Deny photo access

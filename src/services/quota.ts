@@ -1,20 +1,24 @@
-import type { Usage } from '@/types';
+import type { Usage, UsageLog } from '@/types';
 
 export const FREE_COMPARISONS_PER_DAY = 3;
 export const FREE_MAX_PHOTOS = 4;
 
-const twoDigits = (value: number) => String(value).padStart(2, '0');
+const padToTwoDigits = (value: number) => String(value).padStart(2, '0');
 
-/** YYYY-MM-DD in the phone's present time zone. */
-export const localDate = (time: Date): string =>
-  `${time.getFullYear()}-${twoDigits(time.getMonth() + 1)}-${twoDigits(time.getDate())}`;
+/** Formats `time` as YYYY-MM-DD in the device's current time zone. */
+export const formatLocalDate = (time: Date): string =>
+  `${time.getFullYear()}-${padToTwoDigits(time.getMonth() + 1)}-${padToTwoDigits(time.getDate())}`;
 
-const usedOn = (usage: Usage, today: string) => (usage.dateLocal === today ? usage.comparisonsUsed : 0);
+function getUsage(log: UsageLog, dateLocal: string): Usage {
+  const entry = [log, log.previous].find((usage) => usage?.dateLocal === dateLocal);
+  return { dateLocal, comparisonsUsed: entry?.comparisonsUsed ?? 0 };
+}
 
-export const comparisonsLeft = (usage: Usage, today: string): number =>
-  Math.max(0, FREE_COMPARISONS_PER_DAY - usedOn(usage, today));
+export const countRemainingComparisons = (log: UsageLog, dateLocal: string): number =>
+  Math.max(0, FREE_COMPARISONS_PER_DAY - getUsage(log, dateLocal).comparisonsUsed);
 
-export const withOneMore = (usage: Usage, today: string): Usage => ({
-  dateLocal: today,
-  comparisonsUsed: usedOn(usage, today) + 1,
+export const incrementUsage = (log: UsageLog, dateLocal: string): UsageLog => ({
+  dateLocal,
+  comparisonsUsed: getUsage(log, dateLocal).comparisonsUsed + 1,
+  previous: log.dateLocal === dateLocal ? log.previous : getUsage(log, log.dateLocal),
 });

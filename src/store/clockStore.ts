@@ -1,6 +1,6 @@
 import { create } from 'zustand';
 
-import { localDate } from '@/services/quota';
+import { formatLocalDate } from '@/services/quota';
 
 interface Clock {
   now: number;
@@ -9,14 +9,14 @@ interface Clock {
 
 const MINUTE_MS = 60_000;
 
-const present = (): Clock => ({ now: Date.now(), today: localDate(new Date()) });
+const getCurrentClock = (): Clock => ({ now: Date.now(), today: formatLocalDate(new Date()) });
 
 /** The time as screens see it, so that the quota and Premium change while the app is open. */
-export const useClockStore = create<Clock>(present);
+export const useClockStore = create<Clock>(getCurrentClock);
 
 /** Reads the time, and brings the screens up to it. */
 export function readClock(): Clock {
-  useClockStore.setState(present());
+  useClockStore.setState(getCurrentClock());
   return useClockStore.getState();
 }
 

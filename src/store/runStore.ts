@@ -5,7 +5,7 @@ import { failureOf, type RunFailure } from '@/services/comparison/failure';
 import { runComparison, type FinishedRun, type Stage } from '@/services/comparison/run';
 import { discardAll } from '@/services/discardAll';
 import { grantsPremium } from '@/services/license';
-import { comparisonsLeft, FREE_MAX_PHOTOS } from '@/services/quota';
+import { countRemainingComparisons, FREE_MAX_PHOTOS } from '@/services/quota';
 import type { DeviceServices, Files } from '@/services/types';
 import { logFailure } from '@/utils/logFailure';
 
@@ -69,7 +69,7 @@ export function startRun(services: DeviceServices, purpose: Purpose, language: s
   const isFree = !grantsPremium(useEntitlementStore.getState(), now);
   if (photos.length < MIN_PHOTOS) return 'too_few';
   if (isFree && photos.length > FREE_MAX_PHOTOS) return 'too_many';
-  if (isFree && comparisonsLeft(useUsageStore.getState(), today) === 0) return 'quota_used';
+  if (isFree && countRemainingComparisons(useUsageStore.getState(), today) === 0) return 'quota_used';
 
   controller = new AbortController();
   const { signal } = controller;

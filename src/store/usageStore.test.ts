@@ -2,7 +2,7 @@ import { expect, jest, test } from '@jest/globals';
 import { act } from '@testing-library/react-native';
 import fc from 'fast-check';
 
-import { comparisonsLeft } from '@/services/quota';
+import { countRemainingComparisons } from '@/services/quota';
 
 import { compare, launch, pick, returnToApp } from '../../test/phone/app';
 import { setTimeZone } from '../../test/phone/device';
@@ -62,6 +62,28 @@ test.each([
   expect(app.current.quota.left).toBe(left);
 });
 
+test('a local date that recurs after travel to the west keeps its count', async () => {
+  const app = await spentAt('Asia/Tokyo', '2027-01-10T23:00+09:00');
+  jest.setSystemTime(Date.parse('2027-01-11T01:00+09:00'));
+  await act(countComparison);
+
+  setTimeZone('America/Los_Angeles');
+  await returnToApp();
+
+  expect(app.current.quota.left).toBe(0);
+});
+
+test('a comparison on a recurring date does not reset the count of the following date', async () => {
+  const app = await spentAt('Asia/Tokyo', '2027-01-11T01:00+09:00');
+  setTimeZone('America/Los_Angeles');
+  await act(countComparison);
+
+  jest.setSystemTime(Date.parse('2027-01-11T09:00-08:00'));
+  await returnToApp();
+
+  expect(app.current.quota.left).toBe(0);
+});
+
 test('in any zone, each calendar day grants its first three attempts and no more', async () => {
   const zones = fc.constantFrom(...Intl.supportedValuesOf('timeZone'));
   const starts = fc.date({ min: new Date('2024-01-01'), max: new Date('2030-01-01'), noInvalidDate: true });
@@ -76,7 +98,7 @@ test('in any zone, each calendar day grants its first three attempts and no more
       jest.setSystemTime(Date.now() + wait);
       const day = calendar.format(Date.now());
       attempts[day] = (attempts[day] ?? 0) + 1;
-      const isGranted = comparisonsLeft(useUsageStore.getState(), readClock().today) > 0;
+      const isGranted = countRemainingComparisons(useUsageStore.getState(), readClock().today) > 0;
       expect(isGranted).toBe(attempts[day] <= 3);
       if (isGranted) await countComparison();
     }

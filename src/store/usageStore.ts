@@ -1,16 +1,21 @@
 import { z } from 'zod';
 
-import { withOneMore } from '@/services/quota';
-import type { Usage } from '@/types';
+import { incrementUsage } from '@/services/quota';
+import type { UsageLog } from '@/types';
 
 import { readClock } from './clockStore';
 import { createPersistedStore } from './persisted';
 
-export const useUsageStore = createPersistedStore<Usage>(
+const usageSchema = z.object({
+  dateLocal: z.iso.date().catch('1970-01-01'),
+  comparisonsUsed: z.int().nonnegative().catch(0),
+});
+
+export const useUsageStore = createPersistedStore<UsageLog>(
   'usage',
-  z.object({ dateLocal: z.iso.date().catch('1970-01-01'), comparisonsUsed: z.int().nonnegative().catch(0) }),
+  usageSchema.extend({ previous: usageSchema.optional().catch(undefined) }),
 );
 
 export async function countComparison(): Promise<void> {
-  await useUsageStore.setState((usage) => withOneMore(usage, readClock().today));
+  await useUsageStore.setState((log) => incrementUsage(log, readClock().today));
 }

@@ -4,6 +4,11 @@ export interface Usage {
   comparisonsUsed: number;
 }
 
+/** Usage on the last two dates in use. Travel to the west can make a local date occur twice. */
+export interface UsageLog extends Usage {
+  previous?: Usage;
+}
+
 export const ENTITLEMENT_STATUSES = ['none', 'active', 'expired', 'invalid'] as const;
 export type EntitlementStatus = (typeof ENTITLEMENT_STATUSES)[number];
 
