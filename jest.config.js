@@ -11,7 +11,7 @@ module.exports = {
   projects: [
     phone('ios'),
     phone('android'),
-    { displayName: 'Node', roots: ['<rootDir>/contract', '<rootDir>/test/config'] },
+    { preset: 'jest-expo/node', roots: ['<rootDir>/contract', '<rootDir>/test/config'] },
   ],
   // A file's first test waits for Babel, which takes a while with a cold cache on two cores.
   testTimeout: 60_000,

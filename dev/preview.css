@@ -18,3 +18,8 @@ body {
     box-shadow: 0 0 48px rgb(0 0 0 / 14%);
   }
 }
+
+/* React Native resolves `text-align: left` to the start edge; a browser does not. */
+:dir(rtl) > [style*='text-align: left'] {
+  text-align: right !important;
+}

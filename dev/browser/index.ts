@@ -33,6 +33,9 @@ export const browserServices: DeviceServices = {
     async setDirection(direction) {
       document.documentElement.dir = direction;
     },
+    setAppearance(appearance) {
+      document.body.style.colorScheme = appearance === 'system' ? '' : appearance;
+    },
     openSettings: async () => useIsPanelOpen.setState(true),
   },
 };

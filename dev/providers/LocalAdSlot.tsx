@@ -9,7 +9,7 @@ const BANNER_HEIGHT = 50;
 export function LocalAdSlot() {
   const styles = useStyles();
   return (
-    <View style={styles.banner}>
+    <View testID="ad-slot" style={styles.banner}>
       <Text variant="caption" tone="textSecondary">
         Advertisement
       </Text>

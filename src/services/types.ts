@@ -1,7 +1,15 @@
 import type { UnitBox } from '@winnow/contract';
 import type { ComponentType } from 'react';
 
-import type { DetectedFace, EntitlementStatus, ImageFile, Original, PickedPhoto, Size } from '@/types';
+import type {
+  Appearance,
+  DetectedFace,
+  EntitlementStatus,
+  ImageFile,
+  Original,
+  PickedPhoto,
+  Size,
+} from '@/types';
 
 import type { Gpu } from './enhance/gpu';
 
@@ -81,6 +89,8 @@ export interface Sharing {
 export interface System {
   /** On a phone a change reloads the app, after the writes to storage that have begun. */
   setDirection(direction: 'ltr' | 'rtl'): Promise<void>;
+  /** Applies the colour scheme to system UI, such as the keyboard, the picker and the share sheet. */
+  setAppearance(appearance: Appearance): void;
   openSettings(): Promise<void>;
 }
 

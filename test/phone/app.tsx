@@ -1,7 +1,7 @@
 // The app below its screens, on the stand-in phone.
 import { afterEach, beforeEach, expect, jest } from '@jest/globals';
 import FaceDetection from '@react-native-ml-kit/face-detection';
-import { act, cleanup, renderHook, waitFor } from '@testing-library/react-native';
+import { act, cleanupAsync, renderHook, waitFor } from '@testing-library/react-native';
 import { File } from 'expo-file-system';
 import { AppState } from 'react-native';
 
@@ -63,7 +63,8 @@ export function renderWithServices<Result>(useResult: () => Result, services: Se
   return renderHook(useResult, { wrapper }).result;
 }
 
-function forgetMemory() {
+/** Resets every store to its initial state, without writing to `device.storage`. */
+export function resetStores() {
   const { storage, writesLeft } = device;
   Object.assign(device, { storage: new Map(), writesLeft: Infinity });
   const stores = [
@@ -80,8 +81,8 @@ function forgetMemory() {
 
 /** Starts the app as a new process would: with what is stored, and nothing else. */
 export async function launch(providers: Partial<Services> = {}) {
-  cleanup();
-  forgetMemory();
+  await cleanupAsync();
+  resetStores();
   const services = { ...phoneServices, ...providers };
   const app = renderWithServices(
     () => ({
@@ -96,7 +97,9 @@ export async function launch(providers: Partial<Services> = {}) {
     }),
     services,
   );
-  await until(() => expect(app.current.isReady).toBe(true));
+  // Not `waitFor`, which would advance fake timers. The second call awaits the cleanup that launch queues.
+  await settle();
+  expect(app.current.isReady).toBe(true);
   await settle();
   return app;
 }

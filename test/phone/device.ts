@@ -16,6 +16,8 @@ export interface LibraryPhoto extends Picture {
   exifTime?: string;
   /** Whether limited access covers it. */
   isShared?: boolean;
+  /** Whether it is in Android's trash or in Recently Deleted on iOS. */
+  isTrashed?: boolean;
 }
 
 const freshDevice = () => ({

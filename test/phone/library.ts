@@ -28,14 +28,14 @@ class Asset {
   }
 
   async getShape() {
-    const photo = readable().find((one) => addressOf(one) === this.id);
-    if (!photo) throw new Error(`Asset not found: ${this.id}`);
+    const photo = readable().find((candidate) => addressOf(candidate) === this.id);
+    if (!photo || (photo.isTrashed && Platform.OS === 'ios')) throw new Error(`Asset not found: ${this.id}`);
     return photo;
   }
 
   async getUri() {
     const photo = await this.getShape();
-    const file = new File(Paths.bundle, photo.name);
+    const file = new File(Paths.bundle, photo.isTrashed ? `.trashed-1800000000-${photo.name}` : photo.name);
     file.write(JSON.stringify(photo));
     return file.uri;
   }

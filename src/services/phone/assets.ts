@@ -9,12 +9,21 @@ const ZONE_SPREAD_MS = 26 * 3_600_000;
 /** Bounds the search for a photo that has no capture time. */
 const MOST_CANDIDATES = 2000;
 
-/** The library raises the same error for a deleted asset and for one that Winnow may not read. */
-export const canRead = (assetId: string): Promise<boolean> =>
-  new Asset(assetId).getShape().then(
-    () => true,
-    () => false,
-  );
+/** Android 11 and later keep a deleted photo's MediaStore row for 30 days, and add this prefix to its file name. */
+const TRASHED_FILE_PREFIX = '.trashed-';
+
+/** The media library throws the same error for a deleted asset and for a missing permission. */
+export async function isAssetReadable(assetId: string): Promise<boolean> {
+  const asset = new Asset(assetId);
+  try {
+    if (Platform.OS === 'android') return !(await asset.getUri()).includes(`/${TRASHED_FILE_PREFIX}`);
+    // On iOS `getUri` would download the asset from iCloud.
+    await asset.getShape();
+    return true;
+  } catch {
+    return false;
+  }
+}
 
 async function findByDescription({ fileName, width, height }: ImagePickerAsset, takenAt: string | null) {
   if (!fileName) return null;
@@ -46,5 +55,5 @@ export async function resolveAssetId(
 ): Promise<string | null> {
   if (!picked.assetId) return findByDescription(picked, takenAt);
   const assetId = ID_PREFIX + picked.assetId;
-  return (await canRead(assetId)) ? assetId : null;
+  return (await isAssetReadable(assetId)) ? assetId : null;
 }

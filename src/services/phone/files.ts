@@ -34,7 +34,10 @@ export const files: Files = {
     file.write(bytes);
     return file.uri;
   },
-  discard: async (uri) => deleteIfThere(new File(uri)),
+  async discard(uri) {
+    // For an unknown MIME type Android's picker returns the original's `content:` URI instead of a copy.
+    if (uri.startsWith('file:')) deleteIfThere(new File(uri));
+  },
   async sweep() {
     for (const folder of TEMPORARY_FOLDERS) deleteIfThere(new Directory(Paths.cache, folder));
   },

@@ -118,6 +118,11 @@ describe('an original', () => {
     },
   );
 
+  test('is missing after it moves to the trash', async () => {
+    const [photo] = addToLibrary({ isTrashed: true });
+    expect(await gallery.locate(addressOf(photo))).toEqual({ state: 'missing' });
+  });
+
   test.each(['limited', 'none'])('is unknown, not missing, once access is %s', async (access) => {
     const comparison = await compare(await launch());
     device.access = access;

@@ -19,7 +19,7 @@ import { logFailure } from '@/utils/logFailure';
 import { onForeground } from '@/utils/onForeground';
 
 import type { Gallery, GalleryAccess } from '../types';
-import { canRead, resolveAssetId } from './assets';
+import { isAssetReadable, resolveAssetId } from './assets';
 
 /** From Android 11, an app adds to the gallery without a permission. */
 const FREE_SAVING_API_LEVEL = 30;
@@ -76,7 +76,7 @@ export const gallery: Gallery = {
 
   async locate(assetId) {
     const access = accessOf(await readPermission());
-    if (access !== 'denied' && (await canRead(assetId))) return { state: 'present', uri: assetId };
+    if (access !== 'denied' && (await isAssetReadable(assetId))) return { state: 'present', uri: assetId };
     return { state: access === 'granted' ? 'missing' : 'unknown' };
   },
 

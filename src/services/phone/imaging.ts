@@ -52,11 +52,15 @@ async function saveJpegOnWhite(image: ImageRef, quality: number): Promise<string
 export const imaging: Imaging = {
   async decode(uri) {
     const original = await render(uri);
-    const needsWhite = !CAMERA_FILE.test(uri) && (await isTransparent(original));
+    let hasAlpha = CAMERA_FILE.test(uri) ? false : undefined;
     return decodedImage(original, {
       crop: (image, box) => render(image, (context) => context.crop(box)),
       resize: (image, size) => render(image, (context) => context.resize(size)),
-      saveJpeg: needsWhite ? saveJpegOnWhite : saveJpeg,
+      async saveJpeg(image, quality) {
+        // The probe writes a file, so it runs here: a full disk must not be reported as a decoding error.
+        hasAlpha ??= await isTransparent(original);
+        return hasAlpha ? saveJpegOnWhite(image, quality) : saveJpeg(image, quality);
+      },
       release: (image) => image.release(),
     });
   },

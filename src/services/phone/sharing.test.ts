@@ -5,7 +5,8 @@ import { shareAsync } from 'expo-sharing';
 
 import { compare, launch } from '../../../test/phone/app';
 import { addToLibrary, device } from '../../../test/phone/device';
-import { appFiles } from '../../../test/phone/disk';
+import { appFiles, writeToCache } from '../../../test/phone/disk';
+import { sharing } from './sharing';
 
 let shared;
 beforeEach(() => {
@@ -37,6 +38,16 @@ test('sharing without location sends a redrawn full-size JPEG, and then deletes 
   expect(shared).toEqual([[{ name: 'best.heic', width: 4000, height: 3000, quality: 0.95 }, 'image/jpeg']]);
   jest.runOnlyPendingTimers();
   expect(appFiles()).toEqual(filesBefore);
+});
+
+test('a temporary file is shared as a copy, so that the caller can delete it', async () => {
+  jest.useFakeTimers();
+  const uri = writeToCache('GLView', 'jpg', '{"name":"enhanced"}');
+
+  await sharing.share(uri, 'image/jpeg');
+
+  expect(shared).toEqual([[{ name: 'enhanced' }, 'image/jpeg']]);
+  expect(shareAsync.mock.lastCall[0]).not.toBe(uri);
 });
 
 test('a failed share leaves no copy, and the next one works', async () => {

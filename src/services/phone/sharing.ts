@@ -22,11 +22,11 @@ async function shareAndDiscard(uri: string, mimeType = 'image/jpeg') {
 
 export const sharing: Sharing = {
   async share(uri, mimeType) {
-    if (uri.startsWith('file:')) return shareAsync(uri, { mimeType });
-    // The share sheet takes only files, and not those in the iOS library or on a memory card.
-    const original = new File(await new Asset(uri).getUri());
-    const copy = newTemporaryFile(original.extension.slice(1) || fileExtension(mimeType));
-    await original.copy(copy);
+    // Always a copy: the share sheet cannot read library assets, and the caller may delete its own file
+    // before the receiving app has read it.
+    const source = new File(uri.startsWith('file:') ? uri : await new Asset(uri).getUri());
+    const copy = newTemporaryFile(source.extension.slice(1) || fileExtension(mimeType));
+    await source.copy(copy);
     return shareAndDiscard(copy.uri, mimeType);
   },
   shareAndDiscard,

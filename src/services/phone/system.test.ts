@@ -1,6 +1,6 @@
 import { beforeEach, expect, jest, test } from '@jest/globals';
 import { reloadAppAsync } from 'expo';
-import { I18nManager } from 'react-native';
+import { Appearance, I18nManager } from 'react-native';
 
 import { system } from './system';
 
@@ -26,4 +26,14 @@ test('a reload that fails to change the direction is not repeated', async () => 
   await system.setDirection('rtl');
   await system.setDirection('rtl');
   expect(reloadAppAsync).toHaveBeenCalledTimes(1);
+});
+
+test.each([
+  ['dark', 'dark'],
+  ['light', 'light'],
+  ['system', 'unspecified'],
+])('the appearance %s sets the native colour scheme to %s', (appearance, expectedScheme) => {
+  const setColorScheme = jest.spyOn(Appearance, 'setColorScheme');
+  system.setAppearance(appearance);
+  expect(setColorScheme).toHaveBeenLastCalledWith(expectedScheme);
 });

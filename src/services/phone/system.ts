@@ -1,7 +1,7 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { reloadAppAsync } from 'expo';
 import { openSettings } from 'expo-linking';
-import { I18nManager } from 'react-native';
+import { Appearance, I18nManager } from 'react-native';
 
 import type { System } from '../types';
 
@@ -20,5 +20,7 @@ export const system: System = {
       await reloadAppAsync('The layout direction changed');
     }
   },
+  setAppearance: (appearance) =>
+    Appearance.setColorScheme(appearance === 'system' ? 'unspecified' : appearance),
   openSettings,
 };
