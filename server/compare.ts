@@ -8,7 +8,7 @@ import {
   type Purpose,
 } from '@winnow/contract';
 
-import { explain } from './explain';
+import { explainPhoto } from './explain';
 import { judgeSet, type Judgement } from './judge';
 import { showsPeople } from './judge/shot';
 import type { Measurements } from './vision/measure';
@@ -35,7 +35,7 @@ export async function compare(
     modelVersion: MODEL_VERSION,
     photos: inUploadOrder.map((photo): JudgedPhoto => ({
       ...figuresOf(photo),
-      ...explain(photo, ranking, language),
+      ...explainPhoto(photo, ranking, language),
     })),
   };
 }

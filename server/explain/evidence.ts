@@ -17,11 +17,11 @@ function toUnitBox(box: Box, { width, height }: Size): UnitBox {
   };
 }
 
-/** Where the people and the flaws are, for the app to show. */
-export function evidenceOf(photo: Judgement): { subjects: Subject[]; flawPlaces: FlawPlace[] } {
+/** Returns the bounding boxes of the subjects and flaws in `photo`, as fractions of its size. */
+export function buildEvidence(photo: Judgement): { subjects: Subject[]; flawPlaces: FlawPlace[] } {
   const { shot } = photo;
   return {
-    subjects: (showsPeople(shot) ? shot.cast.subjects : []).map(({ person, face, eyes }) => ({
+    subjects: (showsPeople(shot) ? shot.people.subjects : []).map(({ person, face, eyes }) => ({
       person,
       box: toUnitBox(face.box, shot),
       eyes: eyes === 'closed' && !maySay(photo, 'eyes_closed') ? 'unknown' : eyes,

@@ -4,56 +4,76 @@ import { test } from 'node:test';
 import { CAUSES } from '../judge/causes';
 import { EMPHASES } from '../judge/purposes';
 import { scorePhoto } from '../judge/score';
-import { explain } from '.';
+import { explainPhoto } from '.';
 import english from './locales/en.json';
 
 const faceBox = (person) => ({ x: 100 * person, y: 50, width: 50, height: 50 });
 
-function judged(findings, { people = 1, eyes = 'open', faceCount = null, ...standing } = {}) {
-  const contentType = ['landscape', 'single'][people] ?? 'group';
-  const subjects = Array.from({ length: people }, (_, i) => ({
+function createJudgement(
+  findingTuples,
+  { subjectCount = 1, eyes = 'open', faceCount = null, ...overrides } = {},
+) {
+  const contentType = ['landscape', 'single'][subjectCount] ?? 'group';
+  const subjects = Array.from({ length: subjectCount }, (_, i) => ({
     person: i + 1,
     face: { box: faceBox(i + 1) },
     eyes,
   }));
-  const found = findings.map(([cause, points, person]) => ({
+  const findings = findingTuples.map(([cause, points, person]) => ({
     cause,
     points,
     person,
     box: person && faceBox(person),
   }));
   return {
-    ...scorePhoto(found, contentType, {}),
-    shot: { width: 1000, height: 500, contentType, hint: { faceCount }, cast: { subjects } },
-    flaws: found.flatMap(({ cause }) => CAUSES[cause].flaw ?? []),
+    ...scorePhoto(findings, contentType, {}),
+    shot: { width: 1000, height: 500, contentType, hint: { faceCount }, people: { subjects } },
+    flaws: findings.flatMap(({ cause }) => CAUSES[cause].flaw ?? []),
     duplicateOfRank: null,
-    ...standing,
+    ...overrides,
   };
 }
 
-function explained(...photos) {
+function explainRanking(...photos) {
   const ranking = photos.map((photo, index) => ({ ...photo, rank: index + 1 }));
-  return ranking.map((photo) => explain(photo, ranking, 'en'));
+  return ranking.map((photo) => explainPhoto(photo, ranking, 'en'));
 }
-const reasons = (...photos) => explained(...photos).map(({ reason }) => reason);
+const reasons = (...photos) => explainRanking(...photos).map(({ reason }) => reason);
 
-test('every cause, flaw, topic and want has its sentences', () => {
+test('every cause has its sentences', () => {
   for (const [cause, { flaw, topic }] of Object.entries(CAUSES)) {
     assert.ok(english.lost[cause] && english.won[topic] && english.beatsWinner[topic], cause);
     assert.ok(!flaw || english.winnerAvoids[flaw], flaw);
   }
-  for (const { wants } of Object.values(EMPHASES)) assert.ok(!wants || english.unsuited[wants], wants);
-  for (const key of Object.keys(english.lost))
+});
+
+test('every content requirement has its sentence', () => {
+  for (const { requiredContent } of Object.values(EMPHASES)) {
+    assert.ok(!requiredContent || english.unsuited[requiredContent], requiredContent);
+  }
+});
+
+test('every loser sentence belongs to a cause', () => {
+  for (const key of Object.keys(english.lost)) {
     assert.ok(CAUSES[key.replace(/_(left|middle|right|several|group)$/, '')], key);
+  }
+});
+
+test('a content requirement that the winner also fails is not given as a reason', () => {
+  const overrides = { unmetRequirement: 'pet' };
+  assert.deepEqual(
+    reasons(createJudgement([], overrides), createJudgement([['weak_smile', 15, 1]], overrides)),
+    ['The warmer expression makes this the one.', 'The smile is warmer in #1.'],
+  );
 });
 
 test('a reason says who in the group it is about', () => {
   const blink = (...persons) =>
     reasons(
-      judged([], { people: 7 }),
-      judged(
+      createJudgement([], { subjectCount: 7 }),
+      createJudgement(
         persons.map((person) => ['eyes_shut', 40, person]),
-        { people: 7 },
+        { subjectCount: 7 },
       ),
     )[1];
   assert.equal(blink(1), 'The person on the left is blinking. #1 has everyone’s eyes open.');
@@ -64,9 +84,9 @@ test('a reason says who in the group it is about', () => {
 });
 
 test('a reason names the largest difference from the winner, not a fault that they share', () => {
-  const [winner, loser] = explained(
-    judged([['cluttered', 50]]),
-    judged([
+  const [winner, loser] = explainRanking(
+    createJudgement([['cluttered', 50]]),
+    createJudgement([
       ['cluttered', 52],
       ['weak_smile', 15, 1],
     ]),
@@ -79,8 +99,8 @@ test('a reason names the largest difference from the winner, not a fault that th
 test('a fault of the whole picture is not blamed on a face', () => {
   assert.match(
     reasons(
-      judged([]),
-      judged([
+      createJudgement([]),
+      createJudgement([
         ['face_dark', 50, 1],
         ['underexposed', 30],
       ]),
@@ -90,12 +110,12 @@ test('a fault of the whole picture is not blamed on a face', () => {
 });
 
 test('the winner is not praised for eyes that are shut too, or unseen', () => {
-  const blink = judged([['eyes_shut', 60, 1]], { eyes: 'closed' });
-  const [won, lost] = reasons(judged([['eyes_half_shut', 40, 1]], { eyes: 'closed' }), blink);
+  const blink = createJudgement([['eyes_shut', 60, 1]], { eyes: 'closed' });
+  const [won, lost] = reasons(createJudgement([['eyes_half_shut', 40, 1]], { eyes: 'closed' }), blink);
   assert.doesNotMatch(won, /eyes/i);
   assert.equal(lost, 'Eyes closed.');
 
-  const [shaded, loser] = explained(judged([], { eyes: 'unknown' }), blink);
+  const [shaded, loser] = explainRanking(createJudgement([], { eyes: 'unknown' }), blink);
   assert.doesNotMatch(shaded.reason, /eyes/i);
   assert.equal(loser.reason, 'Eyes closed.');
   assert.deepEqual(shaded.notes, ['The eyes couldn’t be checked in this shot.']);
@@ -103,30 +123,37 @@ test('the winner is not praised for eyes that are shut too, or unseen', () => {
 
 test('a landscape is not said to smile', () => {
   assert.equal(
-    reasons(judged([], { people: 0 }), judged([['weak_smile', 30, 1]]))[1],
+    reasons(createJudgement([], { subjectCount: 0 }), createJudgement([['weak_smile', 30, 1]]))[1],
     '#1 is the stronger shot overall.',
   );
 });
 
 test('a hinted face count of 0 removes face flaws from the tags, the words and the evidence', () => {
-  const [, loser] = explained(judged([]), judged([['eyes_shut', 60, 1]], { eyes: 'closed', faceCount: 0 }));
+  const [, loser] = explainRanking(
+    createJudgement([]),
+    createJudgement([['eyes_shut', 60, 1]], { eyes: 'closed', faceCount: 0 }),
+  );
   assert.doesNotMatch(JSON.stringify(loser), /closed|blink/i);
 });
 
 test('a duplicate is tagged, and its note gives the twin’s rank', () => {
-  const [winner, , third] = explained(judged([]), judged([]), judged([], { duplicateOfRank: 2 }));
+  const [winner, , third] = explainRanking(
+    createJudgement([]),
+    createJudgement([]),
+    createJudgement([], { duplicateOfRank: 2 }),
+  );
   assert.match(winner.reason, /very close/);
   assert.deepEqual(third.flaws, ['near_duplicate']);
   assert.deepEqual(third.notes, ['Almost identical to #2.']);
 });
 
 test('a note says where a close loser beats the winner', () => {
-  const [, loser] = explained(judged([['soft', 15]]), judged([['weak_smile', 20, 1]]));
+  const [, loser] = explainRanking(createJudgement([['soft', 15]]), createJudgement([['weak_smile', 20, 1]]));
   assert.deepEqual(loser.notes, ['This one is sharper than #1.']);
 });
 
 test('boxes are fractions of the photo', () => {
-  const [, loser] = explained(judged([]), judged([['face_blur', 40, 1]]));
+  const [, loser] = explainRanking(createJudgement([]), createJudgement([['face_blur', 40, 1]]));
   const box = { x: 0.1, y: 0.1, width: 0.05, height: 0.1 };
   assert.deepEqual(loser.subjects, [{ person: 1, box, eyes: 'open' }]);
   assert.deepEqual(loser.flawPlaces, [{ flaw: 'face_blur', box, person: 1 }]);

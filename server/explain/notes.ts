@@ -4,30 +4,36 @@ import { showsPeople } from '../judge/shot';
 import { shortfalls } from './differences';
 import { sayableFindings } from './sayable';
 import type { Say } from './sentences';
-import { groupOrNot, whoHas } from './who';
+import { getGroupVariants, getSubjectVariants } from './variants';
 
-/** Where a loser beats the winner by this many points of the overall score, people can see it. */
-const VISIBLE_LEAD = 2;
+/** Smallest advantage over the winner, in overall score points, that is visible in the photos. */
+const MIN_ADVANTAGE_POINTS = 2;
 
-/** Further behind the winner than this, a photo's lead is more often blur or darkness hiding a fault. */
-const CONTENDER_GAP = 15;
+/** Beyond this score gap to the winner, an advantage usually comes from blur or darkness hiding a fault. */
+const MAX_ADVANTAGE_SCORE_GAP = 15;
 
-/** What else is worth knowing, beyond the cause that the reason has `told`. */
-export function notesOn(photo: Judgement, winner: Judgement, say: Say, told?: Cause): string[] {
+/** Builds the notes for `photo`, omitting `reasonCause`, which its reason already names. */
+export function buildNotes(
+  photo: Judgement,
+  winner: Judgement,
+  translate: Say,
+  reasonCause?: Cause,
+): string[] {
   const { shot, duplicateOfRank } = photo;
   const notes = [...new Set(sayableFindings(photo).map(({ cause }) => cause))]
-    .filter((cause) => CAUSES[cause].flaw && cause !== told)
-    .map((cause) => say(`lost.${cause}`, whoHas(photo, cause)));
+    .filter((cause) => CAUSES[cause].flaw && cause !== reasonCause)
+    .map((cause) => translate(`lost.${cause}`, getSubjectVariants(photo, cause)));
 
-  if (duplicateOfRank) notes.unshift(say('general.duplicate', [], { rank: duplicateOfRank }));
+  if (duplicateOfRank) notes.unshift(translate('general.duplicate', [], { rank: duplicateOfRank }));
 
-  const isContender =
-    shot.contentType === winner.shot.contentType && winner.score - photo.score <= CONTENDER_GAP;
-  const lead = isContender && shortfalls(winner, photo).find(({ cost }) => cost >= VISIBLE_LEAD);
-  if (lead) notes.push(say(`beatsWinner.${lead.topic}`, groupOrNot(photo)));
+  const isComparable =
+    shot.contentType === winner.shot.contentType && winner.score - photo.score <= MAX_ADVANTAGE_SCORE_GAP;
+  const advantage =
+    isComparable && shortfalls(winner, photo).find(({ cost }) => cost >= MIN_ADVANTAGE_POINTS);
+  if (advantage) notes.push(translate(`beatsWinner.${advantage.topic}`, getGroupVariants(photo)));
 
-  if (showsPeople(shot) && shot.cast.subjects.some(({ eyes }) => eyes === 'unknown')) {
-    notes.push(say('general.eyesUnchecked', groupOrNot(photo)));
+  if (showsPeople(shot) && shot.people.subjects.some(({ eyes }) => eyes === 'unknown')) {
+    notes.push(translate('general.eyesUnchecked', getGroupVariants(photo)));
   }
   return notes;
 }

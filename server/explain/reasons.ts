@@ -5,9 +5,9 @@ import { CAUSES, type Cause } from '../judge/causes';
 import { showsPeople } from '../judge/shot';
 import { maxBy, sum } from '../numbers';
 import { shortfalls } from './differences';
-import { mayPraise } from './sayable';
+import { canPraiseTopic } from './sayable';
 import type { Say } from './sentences';
-import { groupOrNot, whoHas } from './who';
+import { getGroupVariants, getSubjectVariants } from './variants';
 
 interface Reason {
   text: string;
@@ -17,34 +17,37 @@ interface Reason {
 
 const isClose = (winner: Judgement, other: Judgement) => winner.score - other.score <= NOISE_POINTS;
 
-/** What the others lost on most, counting the nearer rivals for more. */
-export function whyItWon([winner, ...losers]: Judgement[], say: Say): Reason {
-  if (losers[0].unmetWant) return { text: say('won.purpose') };
-  const leads = losers
+/** Names the topic on which the other photos lost the most points, weighting higher ranks more. */
+export function buildWinnerReason([winner, ...losers]: Judgement[], translate: Say): Reason {
+  if (losers[0].unmetRequirement && !winner.unmetRequirement) return { text: translate('won.purpose') };
+  const advantages = losers
     .flatMap((loser) =>
       shortfalls(loser, winner).map(({ topic, cost }) => ({ topic, weight: cost / (loser.rank - 1) })),
     )
-    .filter(({ topic }) => mayPraise(winner, topic));
-  const best = maxBy(leads, ({ topic }) =>
-    sum(leads.filter((lead) => lead.topic === topic).map(({ weight }) => weight)),
+    .filter(({ topic }) => canPraiseTopic(winner, topic));
+  const largestAdvantage = maxBy(advantages, ({ topic }) =>
+    sum(advantages.filter((advantage) => advantage.topic === topic).map(({ weight }) => weight)),
   );
-  const strength = best?.topic ?? (isClose(winner, losers[0]) ? 'narrowly' : 'overall');
-  return { text: say(`won.${strength}`, groupOrNot(winner)) };
+  const key = largestAdvantage?.topic ?? (isClose(winner, losers[0]) ? 'narrowly' : 'overall');
+  return { text: translate(`won.${key}`, getGroupVariants(winner)) };
 }
 
-/** The largest real difference from the winner. */
-export function whyItLost(photo: Judgement, winner: Judgement, say: Say): Reason {
+/** Names the largest difference between `photo` and `winner`. */
+export function buildLoserReason(photo: Judgement, winner: Judgement, translate: Say): Reason {
   const cause = shortfalls(photo, winner).at(0)?.cause;
   const flaw = cause && CAUSES[cause].flaw;
-  if (photo.unmetWant && flaw !== 'eyes_closed') return { text: say(`unsuited.${photo.unmetWant}`) };
+  if (photo.unmetRequirement && !winner.unmetRequirement && flaw !== 'eyes_closed') {
+    return { text: translate(`unsuited.${photo.unmetRequirement}`) };
+  }
   if (!cause) {
-    if (!isClose(winner, photo)) return { text: say('general.behind') };
-    return { text: say(photo.duplicateOfRank === 1 ? 'general.twinOfWinner' : 'general.close') };
+    if (!isClose(winner, photo)) return { text: translate('general.behind') };
+    return { text: translate(photo.duplicateOfRank === 1 ? 'general.twinOfWinner' : 'general.close') };
   }
 
-  const fault = say(`lost.${cause}`, whoHas(photo, cause));
-  if (!flaw || !showsPeople(winner.shot) || !mayPraise(winner, CAUSES[cause].topic))
-    return { text: fault, cause };
-  const contrast = say(`winnerAvoids.${flaw}`, groupOrNot(winner));
-  return { text: say('general.twoSentences', [], { first: fault, second: contrast }), cause };
+  const faultText = translate(`lost.${cause}`, getSubjectVariants(photo, cause));
+  if (!flaw || !showsPeople(winner.shot) || !canPraiseTopic(winner, CAUSES[cause].topic)) {
+    return { text: faultText, cause };
+  }
+  const contrastText = translate(`winnerAvoids.${flaw}`, getGroupVariants(winner));
+  return { text: translate('general.twoSentences', [], { first: faultText, second: contrastText }), cause };
 }

@@ -11,9 +11,9 @@ export const maySay = ({ shot }: Judgement, flaw?: FlawCode): boolean =>
 export const sayableFindings = (photo: Judgement): WeighedFinding[] =>
   photo.findings.filter(({ cause }) => maySay(photo, CAUSES[cause].flaw));
 
-/** A photo is praised only for what was seen of it, and found free of flaws. */
-export function mayPraise({ findings, shot }: Judgement, topic: Topic): boolean {
-  const unseen =
-    (topic === 'eyes' || topic === 'gaze') && shot.cast.subjects.some(({ eyes }) => eyes !== 'open');
-  return !unseen && !findings.some(({ cause }) => CAUSES[cause].flaw && CAUSES[cause].topic === topic);
+/** True when `topic` could be measured in the photo and has no flaw. */
+export function canPraiseTopic({ findings, shot }: Judgement, topic: Topic): boolean {
+  const needsOpenEyes = topic === 'eyes' || topic === 'gaze';
+  if (needsOpenEyes && shot.people.subjects.some(({ eyes }) => eyes !== 'open')) return false;
+  return !findings.some(({ cause }) => CAUSES[cause].flaw && CAUSES[cause].topic === topic);
 }

@@ -2,14 +2,14 @@ import type { FlawCode, Language } from '@winnow/contract';
 import { createInstance } from 'i18next';
 
 import type { Cause, Topic } from '../judge/causes';
-import type { Want } from '../judge/purposes';
+import type { ContentRequirement } from '../judge/purposes';
 import { CATALOGS } from './locales';
 
 type Catalog = typeof CATALOGS.en;
 
 type Key =
   | `lost.${Cause}`
-  | `unsuited.${Want}`
+  | `unsuited.${ContentRequirement}`
   | `winnerAvoids.${Exclude<FlawCode, 'near_duplicate'>}`
   | `won.${Topic | 'purpose' | 'narrowly' | 'overall'}`
   | `beatsWinner.${Topic}`

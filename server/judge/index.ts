@@ -6,56 +6,63 @@ import { BODY_CHECKS } from './checks/bodies';
 import { FACE_CHECKS } from './checks/faces';
 import { PORTRAIT_CHECKS } from './checks/portrait';
 import { SCENE_CHECKS } from './checks/scene';
+import { findUnmetRequirement } from './contentRequirements';
 import { contentTypes } from './contentType';
 import { areNearDuplicates } from './flaws/nearDuplicate';
-import { castSet } from './people';
-import { EMPHASES, type Want } from './purposes';
+import { identifyPeople } from './people';
+import { EMPHASES, type ContentRequirement, type Emphasis } from './purposes';
 import { rankPhotos, type Standing } from './rank';
 import { scorePhoto, type Scores } from './score';
 import type { Shot } from './shot';
-import { unmetWantOf } from './wants';
 
 export interface Judgement extends Scores, Standing {
-  /** The photo's place in the upload, from 0. */
+  /** Zero-based index of the photo in the upload. */
   index: number;
   shot: Shot;
   flaws: FlawCode[];
-  unmetWant?: Want;
+  unmetRequirement?: ContentRequirement;
 }
 
 const CHECKS = [...FACE_CHECKS, ...PORTRAIT_CHECKS, ...BODY_CHECKS, ...SCENE_CHECKS];
 
-/** The share of its score that a photo keeps when it shows the wrong thing: a Great one falls to Shareable. */
-const UNMET_WANT_FACTOR = 0.8;
+/** Score multiplier for a photo that fails the purpose's content requirement. It lowers Great to Shareable. */
+const UNMET_REQUIREMENT_FACTOR = 0.8;
 
-/** Judges the photos as a set, best first. */
+function buildShots(photos: (Measurements & { hint: PhotoHint })[]): Shot[] {
+  const photosWithPeople = identifyPeople(photos).map((people, index) => ({
+    ...photos[index],
+    people,
+    cast: people,
+  }));
+  return contentTypes(photosWithPeople).map((contentType, index) => ({
+    ...photosWithPeople[index],
+    contentType,
+  }));
+}
+
+function judgeShot(shot: Shot, set: Shot[], emphasis: Emphasis) {
+  const findings = CHECKS.flatMap((check) => check(shot, set));
+  const scores = scorePhoto(findings, shot.contentType, emphasis);
+  const unmetRequirement = findUnmetRequirement(shot, set, emphasis);
+  return {
+    ...scores,
+    shot,
+    score: scores.score * (unmetRequirement ? UNMET_REQUIREMENT_FACTOR : 1),
+    flaws: FLAW_CODES.filter((flaw) => scores.findings.some(({ cause }) => CAUSES[cause].flaw === flaw)),
+    unmetRequirement,
+  };
+}
+
+/** Judges `photos` as a set and returns them in rank order. `hints[i]` belongs to `photos[i]`. */
 export function judgeSet(photos: Measurements[], hints: PhotoHint[], purpose: Purpose): Judgement[] {
-  // Everything below sees the photos in the order of their hashes, so upload order can change nothing.
-  const order = [...photos.keys()].sort((a, b) => photos[a].hash.localeCompare(photos[b].hash, 'en'));
-  const measured = order.map((index) => ({ ...photos[index], hint: hints[index] ?? { faceCount: null } }));
-  const casts = castSet(
-    measured,
-    measured.map(({ hint }) => hint),
+  // Sorting by content hash makes the result independent of upload order.
+  const uploadIndexes = [...photos.keys()].sort((a, b) => photos[a].hash.localeCompare(photos[b].hash, 'en'));
+  const set = buildShots(
+    uploadIndexes.map((index) => ({ ...photos[index], hint: hints[index] ?? { faceCount: null } })),
   );
-  const peopled = measured.map((photo, i) => ({ ...photo, cast: casts[i] }));
-  const set = contentTypes(peopled).map((contentType, i): Shot => ({ ...peopled[i], contentType }));
-
-  const emphasis = EMPHASES[purpose];
-  const unranked = set.map((shot, i) => {
-    const scores = scorePhoto(
-      CHECKS.flatMap((check) => check(shot, set)),
-      shot.contentType,
-      emphasis,
-    );
-    const unmetWant = unmetWantOf(shot, set, emphasis);
-    return {
-      ...scores,
-      index: order[i],
-      shot,
-      score: scores.score * (unmetWant ? UNMET_WANT_FACTOR : 1),
-      flaws: FLAW_CODES.filter((flaw) => scores.findings.some(({ cause }) => CAUSES[cause].flaw === flaw)),
-      unmetWant,
-    };
-  });
+  const unranked = set.map((shot, setIndex) => ({
+    ...judgeShot(shot, set, EMPHASES[purpose]),
+    index: uploadIndexes[setIndex],
+  }));
   return rankPhotos(unranked, (a, b) => areNearDuplicates(a.shot, b.shot));
 }

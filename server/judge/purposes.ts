@@ -2,15 +2,15 @@ import type { FlawCode, Purpose, Weights } from '@winnow/contract';
 
 import { CAUSES, type Cause } from './causes';
 
-/** What a purpose wants a photo to show. */
-export type Want = 'one_face' | 'two_people' | 'group' | 'person' | 'scenery' | 'pet';
+/** The content that a purpose requires in a photo. */
+export type ContentRequirement = 'one_face' | 'two_people' | 'group' | 'person' | 'scenery' | 'pet';
 
 export interface Emphasis {
   /** Factors on the content type's weights. */
   weights?: Partial<Weights>;
   /** Factors on the points of a cause, or of every cause of a flaw. */
   points?: Partial<Record<Cause | FlawCode, number>>;
-  wants?: Want;
+  requiredContent?: ContentRequirement;
 }
 
 const smiles = (factor: number) => ({ weak_smile: factor, flat_mood: factor, forced_smile: factor });
@@ -22,23 +22,23 @@ export const EMPHASES: Record<Purpose, Emphasis> = {
   profile: {
     weights: { face: 1.3, pose: 0.7 },
     points: { subject_small: 2, eyes_unseen: 2, ...gaze(1.2) },
-    wants: 'one_face',
+    requiredContent: 'one_face',
   },
   selfie: {
     weights: { face: 1.4, pose: 0.6, background: 0.7 },
     points: { cropped_limbs: 0, posture: 0.5 },
-    wants: 'person',
+    requiredContent: 'person',
   },
   story: { weights: { impact: 2, technical: 0.7 }, points: gaze(0.6) },
   dating: {
     weights: { face: 1.3 },
     points: { ...smiles(1.4), stranger: 1.5, eyes_unseen: 2, subject_small: 1.5 },
-    wants: 'one_face',
+    requiredContent: 'one_face',
   },
   friends: {
     weights: { face: 1.2, background: 0.7 },
     points: { ...smiles(1.2), subject_missing: 1.4, posture: 0.5 },
-    wants: 'group',
+    requiredContent: 'group',
   },
   travel: {
     weights: { background: 1.4, impact: 1.4, face: 0.8 },
@@ -47,17 +47,17 @@ export const EMPHASES: Record<Purpose, Emphasis> = {
   outfit: {
     weights: { pose: 2, face: 0.6 },
     points: { body_partial: 4, cropped_limbs: 1.5, subject_small: 0.3, ...gaze(0.3), ...smiles(0.4) },
-    wants: 'person',
+    requiredContent: 'person',
   },
   couple: {
     weights: { face: 1.15, impact: 1.2 },
     points: { stranger: 1.5, subject_missing: 1.5 },
-    wants: 'two_people',
+    requiredContent: 'two_people',
   },
   professional: {
     weights: { face: 1.3, technical: 1.5, impact: 0.6 },
     points: { ...clutter(1.5), posture: 1.4, ...gaze(1.3), ...smiles(0.7) },
-    wants: 'one_face',
+    requiredContent: 'one_face',
   },
   event: {
     weights: { impact: 1.4, background: 0.6 },
@@ -66,17 +66,17 @@ export const EMPHASES: Record<Purpose, Emphasis> = {
   portrait: {
     weights: { face: 1.25, technical: 1.1 },
     points: { face_light: 1.3, face_soft: 1.2, object_from_head: 1.3 },
-    wants: 'person',
+    requiredContent: 'person',
   },
   landscape: {
     weights: { background: 1.7, face: 0.5, pose: 0.5 },
     points: { tilted: 1.3, subject_small: 0, ...clutter(0.3), ...gaze(0.1) },
-    wants: 'scenery',
+    requiredContent: 'scenery',
   },
   pet: {
     weights: { technical: 1.2, background: 0.6 },
     points: { subject_small: 1.5, subject_cut: 1.5 },
-    wants: 'pet',
+    requiredContent: 'pet',
   },
 };
 

@@ -3,12 +3,13 @@ import type { ContentType, PhotoHint } from '@winnow/contract';
 import type { Box } from '../geometry';
 import type { Measurements } from '../vision/measure';
 import type { Cause } from './causes';
-import type { Cast } from './people';
+import type { PhotoPeople } from './people';
 
-/** One photo, with what the whole set tells about it. */
+/** One photo's measurements, plus the fields that are derived from the whole set. */
 export interface Shot extends Measurements {
   hint: PhotoHint;
-  cast: Cast;
+  people: PhotoPeople;
+  cast: PhotoPeople;
   contentType: ContentType;
 }
 
