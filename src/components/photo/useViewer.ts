@@ -50,7 +50,7 @@ export function useViewer(photos: ComparedPhoto[], photo: ComparedPhoto, initial
       }
       setHighlightedFlaw(flaw);
       zoomState.zoomToBox(unionOf(getFlawBoxes(photo, flaw)));
-      announce(t('photo.flawPlace', { flaw: t(`flaws.${flaw}`) }));
+      announce(t('photo.flawHighlighted', { flaw: t(`flaws.${flaw}`) }));
     },
   };
 }

@@ -1,4 +1,3 @@
-import { MAX_PHOTOS } from '@winnow/contract';
 import { useTranslation } from 'react-i18next';
 
 import { Button, Notice, toastFailure, useAnnouncement } from '@/components/ui';
@@ -10,9 +9,7 @@ export function PickNotices({ outcome, isDenied }: { outcome: PickOutcome | unde
   const { t } = useTranslation();
   const { system } = useServices();
   const duplicates = outcome?.duplicates ? t('picker.duplicates', { count: outcome.duplicates }) : undefined;
-  const leftOut = outcome?.leftOut
-    ? t('picker.leftOut', { count: outcome.leftOut, most: MAX_PHOTOS })
-    : undefined;
+  const leftOut = outcome?.leftOut ? t('picker.leftOut', { count: outcome.leftOut }) : undefined;
   useAnnouncement(duplicates);
   useAnnouncement(leftOut);
 

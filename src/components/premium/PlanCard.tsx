@@ -27,7 +27,7 @@ export function PlanCard({ isActive }: { isActive: boolean }) {
           <View key={name} style={styles.benefit}>
             <Icon name={isActive ? 'checkmark-circle' : icon} tone={isActive ? 'success' : 'accentText'} />
             <Text weight="medium" style={styles.words}>
-              {t(`premium.benefits.${name}`, { most: MAX_PHOTOS })}
+              {t(`premium.benefits.${name}`, { count: MAX_PHOTOS })}
             </Text>
           </View>
         ))}

@@ -18,7 +18,7 @@ export function PhotoOrigin({
   const { format } = useLocale();
   return (
     <View style={styles.lines}>
-      <Note icon="images-outline" text={t('results.place', { place: pickNumber, total })} />
+      <Note icon="images-outline" text={t('results.pickPosition', { position: pickNumber, total })} />
       {takenAt !== null && (
         <Note
           icon="time-outline"

@@ -30,7 +30,7 @@ export function Results({ comparison, isSaved }: { comparison: Comparison; isSav
 
   useAnnouncement(
     t('results.announcement', {
-      place: winner.pickNumber,
+      position: winner.pickNumber,
       total: comparison.photoCount,
       verdict: t(`verdict.${winner.verdict}`),
       score: winner.score,
