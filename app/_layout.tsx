@@ -19,16 +19,23 @@ import { useTheme } from '@/theme';
 export default function RootLayout() {
   const { scheme, colors } = useTheme();
   const { direction } = useLocale();
-  const isStill = useReducedMotion();
-  const base = scheme === 'dark' ? DarkTheme : DefaultTheme;
+  const isReducedMotion = useReducedMotion();
+  const baseTheme = scheme === 'dark' ? DarkTheme : DefaultTheme;
   useEffect(() => hideSplashScreen(), []);
 
   return (
-    <ThemeProvider value={{ ...base, colors: { ...base.colors, background: colors.page } }}>
+    <ThemeProvider value={{ ...baseTheme, colors: { ...baseTheme.colors, background: colors.page } }}>
       <LocaleProvider direction={direction}>
         <Root>
           <StatusBar style={scheme === 'dark' ? 'light' : 'dark'} />
-          <Stack screenOptions={{ headerShown: false, animation: isStill ? 'fade' : 'default' }} />
+          <Stack
+            screenOptions={{
+              headerShown: false,
+              animation: isReducedMotion ? 'fade' : 'default',
+              // On by default from iOS 26, where it would compete with the horizontal drags on photos.
+              fullScreenGestureEnabled: false,
+            }}
+          />
         </Root>
       </LocaleProvider>
     </ThemeProvider>

@@ -26,17 +26,19 @@ function useLanguage({ system }: Services, isLaunched: boolean): boolean {
   return useShownLanguage() !== undefined;
 }
 
-function useChosenTheme() {
+/** Returns the theme for the `appearance` setting, and applies that setting to the system's own UI. */
+function useSelectedTheme({ system }: Services) {
   const systemScheme = useColorScheme() === 'dark' ? 'dark' : 'light';
   const appearance = useSettingsStore((settings) => settings.appearance);
+  useEffect(() => system.setAppearance(appearance), [system, appearance]);
   return THEMES[appearance === 'system' ? systemScheme : appearance];
 }
 
-/** Draws nothing, which keeps the splash screen up, until the settings, fonts and language are in. */
+/** Renders null, which keeps the splash screen visible, until the settings, fonts and catalog are loaded. */
 export function Providers({ services, children }: { services: Services; children: ReactNode }) {
   const hasLanguage = useLanguage(services, useLaunch(services));
-  const theme = useChosenTheme();
-  // Should a font fail to load, the system's own serves.
+  const theme = useSelectedTheme(services);
+  // If a font fails to load, text falls back to the system font.
   const [hasFonts, fontError] = useFonts(FONTS);
   if (!hasLanguage || !(hasFonts || fontError)) return null;
 

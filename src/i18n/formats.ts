@@ -1,40 +1,38 @@
 import type { Language } from '@winnow/contract';
 
-type Moment = string | number | Date;
+type DateInput = string | number | Date;
 
-export interface Formats {
+interface Formats {
   number: (value: number) => string;
-  /** With its sign, as in "+4" and "-12". */
+  /** Includes the sign, as in "+4" and "-12". */
   difference: (value: number) => string;
-  date: (moment: Moment) => string;
-  dateTime: (moment: Moment) => string;
-  time: (moment: Moment) => string;
-  /** To the second, which is what tells the frames of a burst apart. */
-  exactTime: (moment: Moment) => string;
+  date: (date: DateInput) => string;
+  dateTime: (date: DateInput) => string;
+  /** Includes seconds, which distinguish the frames of a burst. */
+  exactTime: (date: DateInput) => string;
 }
 
 function createFormats(language: Language): Formats {
-  // Systems disagree on the digits of Arabic, and a rank must look as it does in the server's sentences.
+  // Latin digits in every language: the default for Arabic varies by OS, and the server writes ranks in them.
   const locale = `${language}-u-nu-latn`;
-  const numbers = (options?: Intl.NumberFormatOptions) => {
-    const formatter = new Intl.NumberFormat(locale, options);
-    return (value: number) => formatter.format(value);
-  };
-  const moments = (options: Intl.DateTimeFormatOptions) => {
-    const formatter = new Intl.DateTimeFormat(locale, options);
-    return (moment: Moment) => formatter.format(new Date(moment));
-  };
+  const numberFormat = new Intl.NumberFormat(locale);
+
+  function createDateFormatter(options: Intl.DateTimeFormatOptions) {
+    const dateFormat = new Intl.DateTimeFormat(locale, options);
+    return (date: DateInput) => dateFormat.format(new Date(date));
+  }
+
   return {
-    number: numbers(),
-    difference: numbers({ signDisplay: 'exceptZero' }),
-    date: moments({ dateStyle: 'medium' }),
-    dateTime: moments({ dateStyle: 'medium', timeStyle: 'short' }),
-    time: moments({ timeStyle: 'short' }),
-    exactTime: moments({ timeStyle: 'medium' }),
+    number: (value) => numberFormat.format(value),
+    // Hermes on iOS does not support the `signDisplay` option.
+    difference: (value) => (value > 0 ? `+${numberFormat.format(value)}` : numberFormat.format(value)),
+    date: createDateFormatter({ dateStyle: 'medium' }),
+    dateTime: createDateFormatter({ dateStyle: 'medium', timeStyle: 'short' }),
+    exactTime: createDateFormatter({ timeStyle: 'medium' }),
   };
 }
 
 const cache: Partial<Record<Language, Formats>> = {};
 
-/** Formatters are slow to build, and every row of History uses one. */
-export const formatsFor = (language: Language): Formats => (cache[language] ??= createFormats(language));
+/** Cached per language, because Intl formatters are slow to construct and every History row uses one. */
+export const getFormats = (language: Language): Formats => (cache[language] ??= createFormats(language));

@@ -7,6 +7,3 @@ export function scriptOf(text: string): Script {
   if (/[\u0900-\u097F\u0E00-\u0E7F]/.test(text)) return 'stacked';
   return /[\u3000-\u9FFF\uAC00-\uD7AF]/.test(text) ? 'eastAsian' : 'alphabetic';
 }
-
-/** Inside right-to-left text "#2" would be drawn as "2#", unless it is isolated as a left-to-right run. */
-export const isolateRanks = (text: string): string => text.replace(/#\d+/g, '\u2066$&\u2069');

@@ -1,4 +1,4 @@
-import { formatsFor } from './formats';
+import { getFormats } from './formats';
 import { useShownLanguage } from './instance';
 import { directionOf } from './languages';
 
@@ -6,5 +6,5 @@ import { directionOf } from './languages';
 export function useLocale() {
   const language = useShownLanguage() ?? 'en';
   const direction = directionOf(language);
-  return { language, direction, isRtl: direction === 'rtl', format: formatsFor(language) };
+  return { language, direction, isRtl: direction === 'rtl', format: getFormats(language) };
 }

@@ -1,6 +1,6 @@
 import type { BottomTabBarProps } from 'expo-router/js-tabs';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { Platform, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { BottomFade, Icon, IconDisc, Tappable } from '@/components/ui';
@@ -11,6 +11,9 @@ const TABS = [
   { name: 'history', label: 'history.title', icon: 'time' },
   { name: 'settings', label: 'settings.title', icon: 'settings' },
 ] as const;
+
+/** iOS has no trait for the `tab` role, so VoiceOver would not announce a tab as a control. */
+const TAB_ROLE = Platform.OS === 'ios' ? 'button' : 'tab';
 
 const useBarBottom = () => Math.max(size.pageMargin, useSafeAreaInsets().bottom + space.xs);
 
@@ -32,9 +35,11 @@ export function TabBar({ state, navigation }: BottomTabBarProps) {
           return (
             <Tappable
               key={name}
-              role="tab"
+              role={TAB_ROLE}
               aria-label={t(label)}
               aria-selected={isActive}
+              accessibilityShowsLargeContentViewer
+              accessibilityLargeContentTitle={t(label)}
               onPress={() => navigation.navigate(name)}
               style={styles.tab}
             >

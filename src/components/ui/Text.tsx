@@ -1,8 +1,8 @@
 import { Children } from 'react';
-import { Text as NativeText, Platform, type TextProps as NativeTextProps } from 'react-native';
+import { Text as NativeText, type TextProps as NativeTextProps } from 'react-native';
 
-import { useLocale } from '@/i18n';
-import { isolateRanks, scriptOf } from '@/i18n/script';
+import { addBidiControls } from '@/i18n/bidi';
+import { scriptOf } from '@/i18n/script';
 import { textStyle, useTheme, type FontWeight, type TextVariant } from '@/theme';
 
 export type Tone = 'text' | 'textSecondary' | 'accentText' | 'onAccent' | 'danger' | 'success';
@@ -30,28 +30,27 @@ export function Text({
   ...props
 }: TextProps) {
   const { colors } = useTheme();
-  const { isRtl } = useLocale();
   const parts = Children.toArray(children);
   const script = scriptOf(parts.filter((part) => typeof part === 'string').join(''));
   const isArabic = script === 'arabic';
-  // Phones read "left" as the layout's start; browsers take it literally.
-  const start = isRtl && Platform.OS === 'web' ? 'right' : 'left';
 
   return (
     <NativeText
       maxFontSizeMultiplier={MAX_TEXT_SCALE}
+      lineBreakStrategyIOS="hangul-word"
       {...props}
       style={[
         textStyle(variant, script, weight),
         {
           color: color ?? colors[tone],
-          textAlign: centered ? 'center' : start,
+          // React Native resolves 'left' to the start edge of the layout direction.
+          textAlign: centered ? 'center' : 'left',
           writingDirection: isArabic ? 'rtl' : 'ltr',
         },
         style,
       ]}
     >
-      {isArabic ? parts.map((part) => (typeof part === 'string' ? isolateRanks(part) : part)) : children}
+      {isArabic ? parts.map((part) => (typeof part === 'string' ? addBidiControls(part) : part)) : children}
     </NativeText>
   );
 }
