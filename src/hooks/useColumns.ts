@@ -1,23 +1,23 @@
 import { useState } from 'react';
 import { useWindowDimensions, type LayoutChangeEvent } from 'react-native';
 
-interface Columns {
-  most: number;
+interface ColumnOptions {
+  maxColumns: number;
   gap: number;
-  /** Cells that hold words get wider, and so fewer, as the user's text size grows. */
-  holdsText?: boolean;
+  /** Reduces the column count as `fontScale` grows, so that each cell stays wide enough for its text. */
+  hasText?: boolean;
 }
 
 /** Divides a view into equal columns. `cellWidth` is 0 until the view has been measured. */
-export function useColumns({ most, gap, holdsText }: Columns) {
+export function useColumns({ maxColumns, gap, hasText }: ColumnOptions) {
   const [width, setWidth] = useState(0);
   const { fontScale } = useWindowDimensions();
-  const columns = holdsText && fontScale > 1 ? Math.max(1, Math.floor(most / fontScale)) : most;
+  const columns = hasText && fontScale > 1 ? Math.max(1, Math.floor(maxColumns / fontScale)) : maxColumns;
   return {
     columns,
     cellWidth: Math.max(0, Math.floor((width - gap * (columns - 1)) / columns)),
     onLayout({ nativeEvent: { layout } }: LayoutChangeEvent) {
-      // A browser measures a covered screen as empty.
+      // A screen that the navigator has hidden measures 0.
       if (layout.width > 0) setWidth(layout.width);
     },
   };

@@ -58,6 +58,7 @@ const lightRoles = {
   danger: '#B3261E',
   onDanger: palette.white,
   success: '#1B6E3C',
+  successSoft: '#E3F5E9',
   scrim: 'rgba(26, 26, 25, 0.48)',
   shadow: 'rgba(41, 41, 40, 0.12)',
 };
@@ -81,6 +82,7 @@ export const darkColors: Colors = {
   danger: '#FFA39C',
   onDanger: palette.stone900,
   success: '#7FD8A0',
+  successSoft: '#20362A',
   scrim: 'rgba(0, 0, 0, 0.64)',
   shadow: 'rgba(0, 0, 0, 0.44)',
 };

@@ -9,18 +9,18 @@ import { radius, space } from '@/theme';
 
 import { RecentCard } from './RecentCard';
 
-const SHOWN = 3;
+const RECENT_COUNT = 3;
 
 export function RecentComparisons() {
   const { t } = useTranslation();
   const { ids } = useHistory();
-  const { onLayout, cellWidth } = useColumns({ most: SHOWN, gap: space.sm, holdsText: true });
+  const { onLayout, cellWidth } = useColumns({ maxColumns: RECENT_COUNT, gap: space.sm, hasText: true });
 
   if (ids.length === 0) {
     return (
       <Card style={styles.empty}>
         <StateArt icon="time-outline" small />
-        <View style={styles.emptyWords}>
+        <View style={styles.emptyText}>
           <Text role="heading" weight="semibold">
             {t('history.emptyTitle')}
           </Text>
@@ -34,7 +34,7 @@ export function RecentComparisons() {
 
   return (
     <View>
-      <View style={styles.top}>
+      <View style={styles.header}>
         <Text role="heading" variant="subheading">
           {t('home.recent')}
         </Text>
@@ -46,7 +46,8 @@ export function RecentComparisons() {
         />
       </View>
       <View onLayout={onLayout} style={styles.cards}>
-        {cellWidth > 0 && ids.slice(0, SHOWN).map((id) => <RecentCard key={id} id={id} width={cellWidth} />)}
+        {cellWidth > 0 &&
+          ids.slice(0, RECENT_COUNT).map((id) => <RecentCard key={id} id={id} width={cellWidth} />)}
       </View>
     </View>
   );
@@ -54,8 +55,8 @@ export function RecentComparisons() {
 
 const styles = StyleSheet.create({
   empty: { flexDirection: 'row', alignItems: 'center', gap: space.lg, borderRadius: radius.photo },
-  emptyWords: { flex: 1 },
-  top: {
+  emptyText: { flex: 1 },
+  header: {
     flexDirection: 'row',
     flexWrap: 'wrap',
     alignItems: 'center',

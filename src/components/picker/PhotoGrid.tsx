@@ -14,8 +14,8 @@ import { PhotoSheet } from './PhotoSheet';
 import { PhotoTile } from './PhotoTile';
 
 const GAP = space.sm;
-/** Up to this many tiles stand two abreast, so that a small set fills the screen. */
-const FEW_TILES = 4;
+/** Two rows of two tiles fit a 360 × 640 screen without scrolling. Larger sets use three columns. */
+const MAX_TWO_COLUMN_PHOTOS = 4;
 
 export function PhotoGrid({ isPicking, onAdd }: { isPicking: boolean; onAdd: () => void }) {
   const styles = useStyles();
@@ -25,10 +25,11 @@ export function PhotoGrid({ isPicking, onAdd }: { isPicking: boolean; onAdd: () 
   const [openId, setOpenId] = useState<string>();
   const [drag, setDrag] = useState<Move>();
 
-  const tiles = Math.min(photos.length + 1, MAX_PHOTOS);
-  const { onLayout, columns, cellWidth: side } = useColumns({ most: tiles > FEW_TILES ? 3 : 2, gap: GAP });
+  const tileCount = Math.min(photos.length + 1, MAX_PHOTOS);
+  const maxColumns = photos.length > MAX_TWO_COLUMN_PHOTOS ? 3 : 2;
+  const { onLayout, columns, cellWidth: side } = useColumns({ maxColumns, gap: GAP });
   const grid = { columns, side, pitch: side + GAP };
-  const next = placeOf(photos.length, grid);
+  const addTileOffset = placeOf(photos.length, grid);
 
   function movePhoto(from: number, to: number) {
     setDrag(undefined);
@@ -44,7 +45,11 @@ export function PhotoGrid({ isPicking, onAdd }: { isPicking: boolean; onAdd: () 
   }
 
   return (
-    <View onLayout={onLayout} style={{ height: Math.ceil(tiles / columns) * grid.pitch - GAP }}>
+    <View
+      testID="photo-grid"
+      onLayout={onLayout}
+      style={{ height: Math.ceil(tileCount / columns) * grid.pitch - GAP }}
+    >
       {side > 0 &&
         photos.map(({ id, uri }, index) => {
           const slot = slotDuring(drag, index);
@@ -73,7 +78,10 @@ export function PhotoGrid({ isPicking, onAdd }: { isPicking: boolean; onAdd: () 
           aria-label={t('picker.add')}
           aria-busy={isPicking}
           onPress={onAdd}
-          style={[styles.add, { start: next.along, top: next.down, width: side, height: side }]}
+          style={[
+            styles.add,
+            { start: addTileOffset.along, top: addTileOffset.down, width: side, height: side },
+          ]}
         >
           {isPicking ? (
             <ActivityIndicator aria-hidden color={colors.textSecondary} />

@@ -30,7 +30,7 @@ export function PurposeGrid({ chosen, onChoose }: { chosen: Purpose; onChoose: (
   const styles = useStyles();
   const { t } = useTranslation();
   const haptics = useHaptics();
-  const { onLayout, cellWidth: width } = useColumns({ most: 3, gap: space.sm, holdsText: true });
+  const { onLayout, cellWidth: width } = useColumns({ maxColumns: 3, gap: space.sm, hasText: true });
   const isRoomy = width >= ROOMY_TILE;
 
   return (

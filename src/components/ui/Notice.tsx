@@ -10,17 +10,18 @@ interface NoticeProps {
   icon: IconName;
   title?: string;
   message: string;
-  /** Compact buttons, under the message. */
+  variant?: 'attention' | 'success';
+  /** Compact buttons, rendered below the message. */
   children?: ReactNode;
 }
 
-/** A tinted card for something that the user should know before going on. */
-export function Notice({ icon, title, message, children }: NoticeProps) {
+/** An inline status message on a tinted card. */
+export function Notice({ icon, title, message, variant = 'attention', children }: NoticeProps) {
   const styles = useStyles();
   return (
-    <View style={styles.notice}>
-      <Icon name={icon} size={20} tone="accentText" />
-      <View style={styles.words}>
+    <View style={[styles.notice, styles[variant]]}>
+      <Icon name={icon} size={20} tone={variant === 'success' ? 'success' : 'accentText'} />
+      <View style={styles.content}>
         {title !== undefined && (
           <Text variant="small" weight="semibold">
             {title}
@@ -34,13 +35,9 @@ export function Notice({ icon, title, message, children }: NoticeProps) {
 }
 
 const useStyles = themedStyles(({ colors }) => ({
-  notice: {
-    flexDirection: 'row',
-    gap: space.md,
-    padding: space.lg,
-    borderRadius: radius.list,
-    backgroundColor: colors.accentSoft,
-  },
-  words: { flex: 1, gap: space.xs },
+  notice: { flexDirection: 'row', gap: space.md, padding: space.lg, borderRadius: radius.list },
+  attention: { backgroundColor: colors.accentSoft },
+  success: { backgroundColor: colors.successSoft },
+  content: { flex: 1, gap: space.xs },
   actions: { alignItems: 'flex-start', gap: space.sm, paddingTop: space.sm },
 }));

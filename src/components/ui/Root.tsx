@@ -9,7 +9,7 @@ import { DirectedView } from './DirectedView';
 import { AppWidthContext } from './Overlay';
 import { ToastHost } from './toast';
 
-/** The surface under every screen: it sets the direction, and hosts what floats above them. */
+/** Sets the layout direction for all screens, and hosts the toast, the confirmation dialog and the live region. */
 export function Root({ children }: { children: ReactNode }) {
   const styles = useStyles();
   const { direction, language } = useLocale();
@@ -18,6 +18,7 @@ export function Root({ children }: { children: ReactNode }) {
   return (
     <AppWidthContext value={width}>
       <DirectedView
+        testID="app-root"
         direction={direction}
         lang={language}
         style={styles.root}
