@@ -1,8 +1,14 @@
+import { checkEyesClosed } from '../flaws/eyesClosed';
+import { checkEyesNarrower } from '../qualities/eyesNarrower';
+import { checkEyesUnseen } from '../qualities/eyesUnseen';
+import { checkFaceCut } from '../qualities/faceCut';
+import { checkSubjectMissing } from '../qualities/subjectMissing';
 import type { Check } from '../shot';
 
 export const FACE_CHECKS: Check[] = [
-  ({ cast }) =>
-    cast.subjects
-      .filter(({ eyes }) => eyes === 'closed')
-      .map(({ person, face }) => ({ cause: 'eyes_shut', points: 60, person, box: face.box })),
+  checkEyesClosed,
+  checkEyesNarrower,
+  checkEyesUnseen,
+  checkSubjectMissing,
+  checkFaceCut,
 ];

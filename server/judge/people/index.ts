@@ -1,32 +1,38 @@
-import type { PhotoHint } from '@winnow/contract';
-
-import { ramp } from '../../numbers';
-import type { Measurements } from '../../vision/measure';
-import type { PhotoPeople, Subject } from './types';
-import { matchPeople } from './match';
+import { centre } from '../../geometry';
+import { mean } from '../../numbers';
+import { isRealPerson } from './depictions';
+import { assessEyes } from './eyeState';
+import { matchFaces } from './match';
+import { findMissingTracks } from './missing';
+import { selectSubjectTracks } from './subjects';
+import type { HintedPhoto, PhotoPeople, Track } from './types';
 
 export type { PhotoPeople, PhotoPeople as Cast, Subject } from './types';
-export { identifyPeople as castSet };
 
-/** Works out who is in each photo of a set. */
-export function identifyPeople(photos: Measurements[], _hints?: PhotoHint[]): PhotoPeople[] {
-  const people = matchPeople(photos);
-  return photos.map(({ faces }) => {
-    const bystanders = faces.filter((face) => face.box.width < 0.45 * faces[0].box.width);
-    const subjects = faces
-      .filter((face) => !bystanders.includes(face))
-      .sort((a, b) => a.box.x - b.box.x)
-      .map((face): Subject => {
-        const index = people.findIndex((frames) => frames.includes(face));
-        const blink = ramp(face.eyes.opening, 0.17, 0.05);
-        return {
-          person: index + 1,
-          face,
-          frames: people[index],
-          blink,
-          eyes: blink >= 0.5 ? 'closed' : 'open',
-        };
-      });
-    return { subjects, bystanders, missing: [] };
+const computeMeanX = (track: Track) => mean(track.map(({ face, photo }) => centre(face.box).x / photo.width));
+
+/** Returns who is in each of `photos`. Subjects are numbered from left to right by their mean position. */
+export function identifyPeople(photos: HintedPhoto[]): PhotoPeople[] {
+  const tracks = matchFaces(photos).filter(isRealPerson);
+  const subjectTracks = selectSubjectTracks(tracks, photos).sort((a, b) => computeMeanX(a) - computeMeanX(b));
+  const getPersonNumber = (track: Track) => subjectTracks.indexOf(track) + 1;
+
+  const bystanders = tracks.filter((track) => !subjectTracks.includes(track)).flat();
+  const subjects = subjectTracks.flatMap((track) => {
+    const frames = track.map(({ face }) => face);
+    const assessments = assessEyes(track);
+    return track.map(({ photo, face }, index) => ({
+      photo,
+      subject: { person: getPersonNumber(track), face, frames, ...assessments[index] },
+    }));
   });
+
+  return photos.map((photo) => ({
+    subjects: subjects
+      .filter((entry) => entry.photo === photo)
+      .map(({ subject }) => subject)
+      .sort((a, b) => centre(a.face.box).x - centre(b.face.box).x),
+    bystanders: bystanders.filter((entry) => entry.photo === photo).map(({ face }) => face),
+    missing: findMissingTracks(photo, photos, subjectTracks).map(getPersonNumber),
+  }));
 }

@@ -2,56 +2,123 @@ import type { Point } from '../../geometry';
 import { dot, mean } from '../../numbers';
 import type { Image } from '../image';
 import { cutWindow } from '../window';
-import type { Appearance } from './face';
 import type { Head } from './head';
-import { patchAt, toneOf } from './patches';
+import { patchAt } from './patches';
 
-const CELLS = 6;
+export type Rgb = [red: number, green: number, blue: number];
+
+/** In eye spans. Of the mesh's distances, these vary most between people and least with expression. */
+export type FaceProportions = Record<'faceWidth' | 'jawWidth' | 'chinWidth' | 'browHeight', number>;
+
+/**
+ * Enough to tell the people of one set apart. A relative colour has `value / (value + reference)` in each
+ * channel, which neither exposure nor a colour cast changes. It is null for a patch outside the photo.
+ */
+export interface Appearance {
+  /** A histogram of oriented gradients over the head, as a unit vector. */
+  gradients: Float32Array;
+  proportions: FaceProportions;
+  /** The log ratio of the skin's red to its green: 0.15 to 0.5 for any skin in white light. */
+  skinRedness: number;
+  /** Relative to the photo's mean colour. */
+  skinColour: Rgb;
+  /** Relative to the skin, one per entry of `HAIR_PATCHES`. */
+  hairColours: (Rgb | null)[];
+  /** Relative to the skin, one per entry of `CLOTHING_PATCHES`. */
+  clothingColours: (Rgb | null)[];
+}
+
+const CELLS_PER_SIDE = 6;
 const CELL_SIDE = 5;
-const DIRECTIONS = 8;
-const SIDE = CELLS * CELL_SIDE + 2;
+const BIN_COUNT = 8;
+const CROP_SIDE = CELLS_PER_SIDE * CELL_SIDE + 2;
 
-function patternOf(image: Image, head: Head): Float32Array {
+/** In head coordinates: three on the crown, two where a fringe would be, and one where a beard would be. */
+const HAIR_PATCHES = [
+  { x: -0.7, y: -1.2, z: 0.5 },
+  { x: 0, y: -1.45, z: 0.3 },
+  { x: 0.7, y: -1.2, z: 0.5 },
+  { x: -0.4, y: -0.75, z: -0.1 },
+  { x: 0.4, y: -0.75, z: -0.1 },
+  { x: 0, y: 1.5, z: -0.1 },
+];
+/** In eye spans from the neck, along the photo's axes, since the torso does not tilt with the head. */
+const CLOTHING_PATCHES = [
+  { x: -1.2, y: 1.8 },
+  { x: 0, y: 1.8 },
+  { x: 1.2, y: 1.8 },
+  { x: -0.7, y: 3 },
+  { x: 0.7, y: 3 },
+];
+/** A prime, so that the samples of the photo's mean colour form no columns. */
+const PHOTO_SAMPLE_COUNT = 499;
+
+function computeGradientHistogram(image: Image, head: Head): Float32Array {
   const window = {
     centre: head.place(0, 0),
     width: 2.6 * head.span,
     height: 3 * head.span,
     angle: head.angle,
   };
-  const { rgb } = cutWindow(image, window, { width: SIDE, height: SIDE });
-  const edges = new Float32Array(CELLS * CELLS * DIRECTIONS);
-  for (let y = 0; y < SIDE - 2; y++) {
-    for (let x = 0; x < SIDE - 2; x++) {
-      const green = ((y + 1) * SIDE + x + 1) * 3 + 1;
-      const across = rgb[green + 3] - rgb[green - 3];
-      const down = rgb[green + 3 * SIDE] - rgb[green - 3 * SIDE];
-      const direction = (Math.atan2(down, across) / (2 * Math.PI) + 1) * DIRECTIONS;
-      const cell = (Math.floor(y / CELL_SIDE) * CELLS + Math.floor(x / CELL_SIDE)) * DIRECTIONS;
-      const strength = Math.sqrt(across * across + down * down);
-      edges[cell + (Math.floor(direction) % DIRECTIONS)] += strength * (1 - (direction % 1));
-      edges[cell + (Math.floor(direction + 1) % DIRECTIONS)] += strength * (direction % 1);
+  const { rgb } = cutWindow(image, window, { width: CROP_SIDE, height: CROP_SIDE });
+  const histogram = new Float32Array(CELLS_PER_SIDE ** 2 * BIN_COUNT);
+  for (let y = 0; y < CROP_SIDE - 2; y++) {
+    for (let x = 0; x < CROP_SIDE - 2; x++) {
+      const greenIndex = ((y + 1) * CROP_SIDE + x + 1) * 3 + 1;
+      const gradientX = rgb[greenIndex + 3] - rgb[greenIndex - 3];
+      const gradientY = rgb[greenIndex + 3 * CROP_SIDE] - rgb[greenIndex - 3 * CROP_SIDE];
+      const bin = (Math.atan2(gradientY, gradientX) / (2 * Math.PI) + 1) * BIN_COUNT;
+      const cellOffset = (Math.floor(y / CELL_SIDE) * CELLS_PER_SIDE + Math.floor(x / CELL_SIDE)) * BIN_COUNT;
+      const magnitude = Math.sqrt(gradientX ** 2 + gradientY ** 2);
+      histogram[cellOffset + (Math.floor(bin) % BIN_COUNT)] += magnitude * (1 - (bin % 1));
+      histogram[cellOffset + (Math.floor(bin + 1) % BIN_COUNT)] += magnitude * (bin % 1);
     }
   }
-  const softened = edges.map(Math.sqrt);
-  const level = mean(softened);
-  const centred = softened.map((value) => value - level);
-  const size = Math.sqrt(dot(centred, centred)) || 1;
-  return centred.map((value) => value / size);
+  const compressed = histogram.map(Math.sqrt);
+  const average = mean(compressed);
+  const centred = compressed.map((value) => value - average);
+  const norm = Math.sqrt(dot(centred, centred)) || 1;
+  return centred.map((value) => value / norm);
 }
 
-export function measureAppearance(image: Image, head: Head, skin: number[][]): Appearance {
-  const toneAround = (places: Point[], size: number) => {
-    const pixels = places.flatMap((place) => patchAt(image, head, place, size));
-    return pixels.length > 0 ? toneOf(image, pixels) : null;
-  };
-  // The body hangs from the neck, however the head is tilted.
-  const neck = head.place(0, 1.4, 1);
-  const chest = [-1, 0, 1].map((across) => ({ x: neck.x + across * head.span, y: neck.y + 2.4 * head.span }));
-  const crown = [head.place(-0.7, -1.2, 0.5), head.place(0, -1.45, 0.3), head.place(0.7, -1.2, 0.5)];
+function computeProportions(head: Head): FaceProportions {
+  const [left, right] = head.frontal.sides;
   return {
-    skin: toneOf(image, skin.flat()),
-    hair: toneAround(crown, 0.3),
-    clothes: toneAround(chest, 1),
-    pattern: patternOf(image, head),
+    faceWidth: right.ear.x - left.ear.x,
+    jawWidth: right.jaw.x - left.jaw.x,
+    chinWidth: right.jowl.x - left.jowl.x,
+    browHeight: -(left.browOuter.y + right.browOuter.y) / 2,
+  };
+}
+
+const mapChannels = (getValue: (channel: number) => number): Rgb => [getValue(0), getValue(1), getValue(2)];
+
+const computeMeanColour = ({ rgb }: Image, pixels: number[]) =>
+  mapChannels((channel) => 1 + mean(pixels.map((pixel) => rgb[3 * pixel + channel])));
+
+const toRelativeColour = (colour: Rgb, reference: Rgb) =>
+  mapChannels((channel) => colour[channel] / (colour[channel] + reference[channel]));
+
+const samplePhotoPixels = ({ luma }: Image) =>
+  Array.from({ length: PHOTO_SAMPLE_COUNT }, (_, index) =>
+    Math.floor((index * luma.length) / PHOTO_SAMPLE_COUNT),
+  );
+
+export function measureAppearance(image: Image, head: Head, skinPixels: number[]): Appearance {
+  const skinColour = computeMeanColour(image, skinPixels);
+  const sampleColour = (centre: Point, side: number) => {
+    const pixels = patchAt(image, head, centre, side);
+    return pixels.length > 0 ? toRelativeColour(computeMeanColour(image, pixels), skinColour) : null;
+  };
+  const neck = head.place(0, 1.4, 1);
+  return {
+    gradients: computeGradientHistogram(image, head),
+    proportions: computeProportions(head),
+    skinRedness: Math.log(skinColour[0] / skinColour[1]),
+    skinColour: toRelativeColour(skinColour, computeMeanColour(image, samplePhotoPixels(image))),
+    hairColours: HAIR_PATCHES.map(({ x, y, z }) => sampleColour(head.place(x, y, z), 0.4)),
+    clothingColours: CLOTHING_PATCHES.map(({ x, y }) =>
+      sampleColour({ x: neck.x + x * head.span, y: neck.y + y * head.span }, 1),
+    ),
   };
 }

@@ -9,25 +9,25 @@ import { eyeCentre } from './landmarks';
 import { lumaOf, skinPatches } from './patches';
 import { measurePortrait } from './portrait';
 
-const flat = ({ x, y }: Point): Point => ({ x, y });
+const dropDepth = ({ x, y }: Point): Point => ({ x, y });
 
 /** Takes every measurement of one located face. */
 export async function describeFace(image: Image, head: Head, confidence: number): Promise<Face> {
   const { midline, sides } = head.seen;
-  const skin = skinPatches(image, head);
+  const skinPixels = skinPatches(image, head).flat();
   return {
     box: boxAround(faceCentre(head), 2.5 * head.span),
     confidence,
     points: {
-      forehead: flat(midline.forehead),
-      eyes: [flat(eyeCentre(sides[0])), flat(eyeCentre(sides[1]))],
-      nose: flat(midline.nose),
-      mouth: flat(midline.upperLip),
-      chin: flat(midline.chin),
+      forehead: dropDepth(midline.forehead),
+      eyes: [dropDepth(eyeCentre(sides[0])), dropDepth(eyeCentre(sides[1]))],
+      nose: dropDepth(midline.nose),
+      mouth: dropDepth(midline.upperLip),
+      chin: dropDepth(midline.chin),
     },
     head: head.pose,
-    eyes: measureEyes(image, head, quantile(lumaOf(image, skin.flat()), 0.6)),
+    eyes: measureEyes(image, head, skinPixels),
     ...(await measurePortrait(image, head)),
-    appearance: measureAppearance(image, head, skin),
+    appearance: measureAppearance(image, head, skinPixels),
   };
 }

@@ -1,96 +1,100 @@
 import { centre, contains } from '../../geometry';
 import type { Image } from '../image';
 import type { DetectedObject, ObjectKind } from '../scene';
-import { eyeOpening } from './eyes';
+import { computeEyeOpening } from './eyes';
 import type { Sighting } from './finder';
 import { faceCentre, locateHead, type Head } from './head';
 import { averageLandmarks } from './landmarks';
 import { fitMesh, type Mesh } from './mesh';
-import { searchForFaces } from './search';
+import { HIGH_CONFIDENCE, searchForFaces } from './search';
 
-/** Each face costs about 12 ms. This serves a school class, and bounds the time that a stadium takes. */
-const MAX_FACES = 40;
-/** The mesh's window, in the finder's boxes and in eye spans. Small lids read best a little inside MediaPipe's 1.5. */
-const FIRST_WINDOW = 1.4;
-const SECOND_WINDOW = 3.3;
-/** With this few faces, each gets a second look. With more, only those whose eyes measure in the doubtful band. */
-const FEW_FACES = 2;
-const DOUBTFUL_OPENING = { from: 0.07, to: 0.16 };
+/** Each face costs about 10 ms. This covers a school class, and bounds the cost of a stadium. */
+export const MAX_FACE_COUNT = 40;
+/** The mesh's crop, in detector boxes. Small eyelids measure best a little inside MediaPipe's 1.5. */
+const FIRST_CROP_SCALE = 1.4;
+/** The same crop for the second pass, in eye spans. */
+const SECOND_CROP_SCALE = 3.3;
+/** Up to this many faces, each gets a second pass. With more, only those with an ambiguous eye opening. */
+const MAX_FULLY_REFINED_COUNT = 2;
+const AMBIGUOUS_OPENING = { min: 0.07, max: 0.16 };
 
 /**
- * Evidence for a face is the mesh's log odds plus these terms, and must be positive. They part the faces of
- * 400 everyday photos from the fists, dogs and dinner plates that the finder also reports.
+ * A detection is a face if the mesh's presence logit plus a prior from these terms is positive. They separate the
+ * faces of 400 everyday photos from the fists, dogs and plates that the detector also reports.
  */
-const EVEN_CONFIDENCE = 0.7;
-const ODDS_PER_CONFIDENCE = 40;
-const ODDS_ON_PERSON = 4;
-const ODDS_ON_NOTHING = -14;
-const ODDS_ON_ANIMAL = -26;
-/** Sightings that start below this are hardly ever faces, and are not worth the mesh's time. */
-const HOPELESS_ODDS = -21;
-/** A profile often fails from one side and fits from the other. */
-const WORTH_A_RETRY = -8;
+const PRIOR_LOGITS = { perConfidence: 40, onPerson: 4, onNothing: -14, onAnimal: -26 };
+/** Detections with a lower prior are almost never faces, so the mesh does not run on them. */
+const MIN_PRIOR_LOGIT = -21;
+/** From this total, a rejected crop is retried mirrored: a profile often fits from one side only. */
+const MIN_RETRY_LOGIT = -8;
 
-const ANIMALS: ObjectKind[] = ['cat', 'dog', 'bear', 'teddy bear'];
+const ANIMAL_KINDS: ObjectKind[] = ['cat', 'dog', 'bear', 'teddy bear'];
+/** The object detector gives close-ups of people an animal class with up to this confidence. */
+const MIN_ANIMAL_CONFIDENCE = 0.45;
 
-export interface LocatedFace {
+interface LocatedFace {
   head: Head;
   confidence: number;
-  presence: number;
 }
 
-function priorOdds({ box, confidence }: Sighting, objects: DetectedObject[]): number {
-  const bearer = objects.find(
-    (one) => (one.kind === 'person' || ANIMALS.includes(one.kind)) && contains(one.box, centre(box)),
-  );
-  const odds = ODDS_PER_CONFIDENCE * (confidence - EVEN_CONFIDENCE);
-  if (!bearer) return odds + ODDS_ON_NOTHING;
-  return odds + (bearer.kind === 'person' ? ODDS_ON_PERSON : ODDS_ON_ANIMAL);
+function computePriorLogit({ box, confidence }: Sighting, objects: DetectedObject[]): number {
+  const containingObjects = objects.filter((object) => contains(object.box, centre(box)));
+  const person = containingObjects.find(({ kind }) => kind === 'person');
+  const animal = containingObjects.find(({ kind }) => ANIMAL_KINDS.includes(kind));
+  const logit = PRIOR_LOGITS.perConfidence * (confidence - HIGH_CONFIDENCE);
+  if (!person) return logit + (animal ? PRIOR_LOGITS.onAnimal : PRIOR_LOGITS.onNothing);
+  const isAnimal = animal && animal.confidence > Math.max(person.confidence, MIN_ANIMAL_CONFIDENCE);
+  return logit + (isAnimal ? PRIOR_LOGITS.onAnimal : PRIOR_LOGITS.onPerson);
 }
 
-/** The second look is mirrored, so that its errors differ from the first's and average out. */
-async function lookAt(image: Image, { box, angle }: Sighting, prior: number, always: boolean): Promise<Mesh> {
-  const side = box.width * FIRST_WINDOW;
-  const window = { centre: centre(box), width: side, height: side };
-  const first = await fitMesh(image, { ...window, angle });
-  if (first.presence + prior < WORTH_A_RETRY) return first;
-  if (first.presence < 0) {
-    const retry = await fitMesh(image, { ...window, mirrored: true });
-    return retry.presence > first.presence ? retry : first;
-  }
-
-  const head = locateHead(first.landmarks);
-  const opening = eyeOpening(head);
-  if (!always && (opening < DOUBTFUL_OPENING.from || opening > DOUBTFUL_OPENING.to)) return first;
-  const width = head.span * SECOND_WINDOW;
-  const second = await fitMesh(image, {
-    centre: faceCentre(head),
-    width,
-    height: width,
-    angle: head.angle,
-    mirrored: true,
-  });
-  if (second.presence < 0) return first;
+/** Averages `mesh` with a second pass, which is mirrored so that the errors of the two differ. */
+async function refineMesh(image: Image, mesh: Mesh): Promise<Mesh> {
+  const head = locateHead(mesh.landmarks);
+  const side = head.span * SECOND_CROP_SCALE;
+  const window = { centre: faceCentre(head), width: side, height: side, angle: head.angle, mirrored: true };
+  const mirroredMesh = await fitMesh(image, window);
+  if (mirroredMesh.presence < 0) return mesh;
   return {
-    presence: (first.presence + second.presence) / 2,
-    landmarks: averageLandmarks(first.landmarks, second.landmarks),
+    presence: (mesh.presence + mirroredMesh.presence) / 2,
+    landmarks: averageLandmarks(mesh.landmarks, mirroredMesh.landmarks),
   };
 }
 
-export async function locateFaces(image: Image, objects: DetectedObject[]): Promise<LocatedFace[]> {
-  const people = objects.filter(({ kind }) => kind === 'person').map(({ box }) => box);
-  const sightings = (await searchForFaces(image, people))
-    .filter((one) => priorOdds(one, objects) > HOPELESS_ODDS)
-    .sort((a, b) => b.box.width - a.box.width)
-    .slice(0, MAX_FACES);
-  const few = sightings.filter(({ confidence }) => confidence >= EVEN_CONFIDENCE).length <= FEW_FACES;
-
-  const located: LocatedFace[] = [];
-  for (const sighting of sightings) {
-    const prior = priorOdds(sighting, objects);
-    const { presence, landmarks } = await lookAt(image, sighting, prior, few);
-    if (presence + prior > 0)
-      located.push({ head: locateHead(landmarks), confidence: sighting.confidence, presence });
+async function fitDetection(
+  image: Image,
+  { box, angle }: Sighting,
+  priorLogit: number,
+  alwaysRefine: boolean,
+): Promise<Mesh> {
+  const side = box.width * FIRST_CROP_SCALE;
+  const window = { centre: centre(box), width: side, height: side };
+  const mesh = await fitMesh(image, { ...window, angle });
+  if (mesh.presence + priorLogit < MIN_RETRY_LOGIT) return mesh;
+  if (mesh.presence < 0) {
+    const mirroredMesh = await fitMesh(image, { ...window, mirrored: true });
+    return mirroredMesh.presence > mesh.presence ? mirroredMesh : mesh;
   }
-  return located;
+  const opening = computeEyeOpening(locateHead(mesh.landmarks));
+  const isAmbiguous = opening >= AMBIGUOUS_OPENING.min && opening <= AMBIGUOUS_OPENING.max;
+  return alwaysRefine || isAmbiguous ? refineMesh(image, mesh) : mesh;
+}
+
+/** Detects faces and confirms each with the mesh. Beyond `MAX_FACE_COUNT`, the smallest are dropped. */
+export async function locateFaces(image: Image, objects: DetectedObject[]): Promise<LocatedFace[]> {
+  const personBoxes = objects.filter(({ kind }) => kind === 'person').map(({ box }) => box);
+  const detections = (await searchForFaces(image, personBoxes))
+    .filter((detection) => computePriorLogit(detection, objects) > MIN_PRIOR_LOGIT)
+    .sort((a, b) => b.box.width - a.box.width)
+    .slice(0, MAX_FACE_COUNT);
+  const confidentCount = detections.filter(({ confidence }) => confidence >= HIGH_CONFIDENCE).length;
+
+  const faces: LocatedFace[] = [];
+  for (const detection of detections) {
+    const priorLogit = computePriorLogit(detection, objects);
+    const mesh = await fitDetection(image, detection, priorLogit, confidentCount <= MAX_FULLY_REFINED_COUNT);
+    if (mesh.presence + priorLogit > 0) {
+      faces.push({ head: locateHead(mesh.landmarks), confidence: detection.confidence });
+    }
+  }
+  return faces;
 }

@@ -1,0 +1,112 @@
+import { clamp, ramp } from '../../numbers';
+import type { Face } from '../../vision/faces';
+import { computeHintStrength } from './eyeHints';
+import { computeEyeOpenness } from './eyeOpenness';
+import {
+  computeEyeResolution,
+  computeFocusVisibility,
+  computeLineOfSight,
+  computeSizeVisibility,
+} from './eyeVisibility';
+import { computePoseDifference } from './similarity';
+import type { EyeAssessment, Track } from './types';
+
+/** The `blink` from which eyes are closed. */
+export const CLOSED_BLINK = 0.5;
+/** The `eyeVisibility` from which eyes are read. */
+export const MIN_EYE_VISIBILITY = 0.5;
+
+/** A value at 0 and at 1 of some factor. */
+type Range = [number, number];
+
+/** By eye resolution: openness below this is closed in anyone. 99% of FairFace's open eyes lie above it. */
+const SHUT_OPENNESS: Range = [0.14, 0.17];
+/** Openness above this is open in anyone, so that one wide-eyed frame does not turn the others into blinks. */
+const MAX_HALF_SHUT_OPENNESS = 0.325;
+/** By comparability: the fraction of their own reference frame's openness below which a person's eyes are closed. */
+const CLOSED_RATIO: Range = [0.52, 0.83];
+/** By eye resolution: the openness that a certain hint removes. It never takes wide open eyes to closed. */
+const HINT_OPENNESS: Range = [0.07, 0.04];
+/** The phone reads some narrow eyes as closed in every frame, so this fraction of a constant hint is ignored. */
+const CONSTANT_HINT_DISCOUNT = 0.6;
+/** A hint of this strength lets a face that is too small to read alone count as closed. */
+const MIN_CONFIRMING_HINT = 0.5;
+/** Openness varies by about this much between frames of the same open eyes on a small face. */
+const OPENNESS_NOISE = 0.1;
+
+interface EyeReading {
+  face: Face;
+  /** Includes the phone's hint. */
+  openness: number;
+  visibility: number;
+  isReadableWithHint: boolean;
+}
+
+const interpolate = ([start, end]: Range, fraction: number) => start + (end - start) * fraction;
+
+function readEyes(track: Track): EyeReading[] {
+  const hintStrengths = track.map(computeHintStrength);
+  const constantHint = track.length > 1 ? CONSTANT_HINT_DISCOUNT * Math.min(...hintStrengths) : 0;
+  return track.map((observation, index) => {
+    const { face } = observation;
+    const hintOffset =
+      (hintStrengths[index] - constantHint) * interpolate(HINT_OPENNESS, computeEyeResolution(face));
+    const visibilityAtAnySize = Math.min(computeLineOfSight(observation), computeFocusVisibility(face));
+    return {
+      face,
+      openness: computeEyeOpenness(face) - hintOffset,
+      visibility: Math.min(visibilityAtAnySize, computeSizeVisibility(face)),
+      isReadableWithHint:
+        visibilityAtAnySize >= MIN_EYE_VISIBILITY && hintStrengths[index] >= MIN_CONFIRMING_HINT,
+    };
+  });
+}
+
+/** 1 if only the lids can explain lower openness than in `reference`; 0 if size, a smile, pose or image quality can. */
+const computeComparability = (face: Face, reference: Face): number =>
+  Math.min(
+    computeEyeResolution(face),
+    computeEyeResolution(reference),
+    ramp(face.expression.smile, 0.8, 0.3),
+    ramp(computePoseDifference(face, reference), 25, 6),
+    ramp(Math.abs(reference.sharpness - face.sharpness), 0.5, 0.15),
+    ramp(face.light.underlit - reference.light.underlit, 0.6, 0.2),
+  );
+
+function computeRelativeBlink(
+  { face, openness }: EyeReading,
+  reference: EyeReading,
+  shutOpenness: number,
+): number {
+  const ratio = interpolate(CLOSED_RATIO, computeComparability(face, reference.face));
+  const threshold = clamp(ratio * reference.openness, shutOpenness, MAX_HALF_SHUT_OPENNESS);
+  if (openness < threshold) return interpolate([CLOSED_BLINK, 1], ramp(openness, threshold, shutOpenness));
+  return (
+    (CLOSED_BLINK * (reference.openness - openness)) /
+    Math.max(reference.openness - threshold, OPENNESS_NOISE)
+  );
+}
+
+function computeBlink(reading: EyeReading, references: EyeReading[]): number {
+  const shutOpenness = interpolate(SHUT_OPENNESS, computeEyeResolution(reading.face));
+  if (reading.openness <= shutOpenness) return 1;
+  return Math.max(
+    0,
+    ...references.map((reference) => computeRelativeBlink(reading, reference, shutOpenness)),
+  );
+}
+
+/** Judges one person's eyes in each of their frames, against an absolute threshold and their own best frame. */
+export function assessEyes(track: Track): EyeAssessment[] {
+  const readings = readEyes(track);
+  const readableFrames = readings.filter(({ visibility }) => visibility >= MIN_EYE_VISIBILITY);
+  return readings.map((reading) => {
+    const blink = computeBlink(reading, readableFrames);
+    const isClosed = blink >= CLOSED_BLINK;
+    const eyeVisibility = reading.visibility;
+    const isKnown = readableFrames.includes(reading) || (isClosed && reading.isReadableWithHint);
+    return isKnown
+      ? { eyes: isClosed ? 'closed' : 'open', blink, eyeVisibility }
+      : { eyes: 'unknown', blink: 0, eyeVisibility };
+  });
+}

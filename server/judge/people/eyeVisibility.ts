@@ -1,0 +1,36 @@
+import { contains, frameOf } from '../../geometry';
+import { ramp } from '../../numbers';
+import type { Face } from '../../vision/faces';
+import type { Observation } from './types';
+
+// Each range runs from unreadable to readable, and the eyes are unknown below its midpoint.
+type Range = [unreadable: number, readable: number];
+/** In pixels. The mesh reads the lids of 30 px faces, and fails at 22 px. */
+const FACE_WIDTH_RANGE: Range = [22, 32];
+/** In degrees. The mesh gives London's three-quarter views up to 45, and its profiles from 50. */
+const YAW_RANGE: Range = [56, 42];
+/** 1% of FairFace's open eyes lie above the midpoint, and two thirds of its sunglasses. */
+const LENS_OPACITY_RANGE: Range = [0.72, 0.62];
+/** Blur erases the lids of a small face long before those of a large one. Read from blurred copies of open eyes. */
+const MIN_SHARPNESS = { smallFace: 0.3, largeFace: 0 };
+const SHARPNESS_MARGIN = 0.1;
+
+/** From 0 for a face in a full-length group shot, whose eye is 2 px tall, to 1 for a portrait. */
+export const computeEyeResolution = ({ box }: Face): number => ramp(box.width, 55, 130);
+
+export const computeSizeVisibility = ({ box }: Face): number => ramp(box.width, ...FACE_WIDTH_RANGE);
+
+export function computeFocusVisibility(face: Face): number {
+  const { smallFace, largeFace } = MIN_SHARPNESS;
+  const minSharpness = smallFace + (largeFace - smallFace) * computeEyeResolution(face);
+  return ramp(face.sharpness, minSharpness - SHARPNESS_MARGIN, minSharpness + SHARPNESS_MARGIN);
+}
+
+/** 0 for a profile, sunglasses or eyes outside the photo, which no resolution would make readable. */
+export function computeLineOfSight({ face, photo }: Observation): number {
+  if (!face.points.eyes.some((eye) => contains(frameOf(photo), eye))) return 0;
+  return Math.min(
+    ramp(Math.abs(face.head.yaw), ...YAW_RANGE),
+    ramp(face.eyes.lensOpacity, ...LENS_OPACITY_RANGE),
+  );
+}

@@ -1,0 +1,27 @@
+import { isInPhoto, listOtherFrames } from './frames';
+import type { HintedPhoto, Track } from './types';
+
+/** The subjects who are in at least half the frames of `photo`'s scene and group, and not in `photo`. */
+export function findMissingTracks(
+  photo: HintedPhoto,
+  photos: HintedPhoto[],
+  subjectTracks: Track[],
+): Track[] {
+  const listPresentTracks = (frame: HintedPhoto) => subjectTracks.filter((track) => isInPhoto(track, frame));
+  const presentTracks = listPresentTracks(photo);
+  // Different people who take turns in front of one backdrop are not missing from each other's photos.
+  const frames = listOtherFrames(photo, photos).filter(
+    (frame) => presentTracks.length === 0 || presentTracks.some((track) => isInPhoto(track, frame)),
+  );
+  const countFrames = (track: Track) => frames.filter((frame) => isInPhoto(track, frame)).length;
+  // The head count bounds the result, so that a face that failed to match is not reported as a missing person.
+  const maxMissingCount = Math.max(
+    0,
+    ...frames.map((frame) => listPresentTracks(frame).length - presentTracks.length),
+  );
+
+  return subjectTracks
+    .filter((track) => !presentTracks.includes(track) && countFrames(track) >= (frames.length + 1) / 2)
+    .sort((a, b) => countFrames(b) - countFrames(a))
+    .slice(0, maxMissingCount);
+}

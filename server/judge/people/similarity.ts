@@ -1,0 +1,126 @@
+import { centre, distance } from '../../geometry';
+import { clamp, dot, mean, ramp } from '../../numbers';
+import type { Face } from '../../vision/faces';
+import type { FaceProportions, Rgb } from '../../vision/faces/appearance';
+import { isSameScene } from '../scene/sameScene';
+import type { Observation } from './types';
+
+/** Maps a distance to log odds: 0 at `neutral`, `slope` more for each unit below it, within `min` and `max`. */
+interface Cue {
+  neutral: number;
+  slope: number;
+  min: number;
+  max: number;
+}
+
+// Each `neutral` lies between the distances of same-person and different-person pairs in bursts and studio portraits.
+const SAME_SCENE_CUES = {
+  gradients: { neutral: 0.2, slope: 12, min: -3, max: 3 },
+  proportions: { neutral: 1.2, slope: 2, min: -4, max: 1.5 },
+  skin: { neutral: 0.06, slope: 20, min: -1.5, max: 0.5 },
+  hair: { neutral: 0.085, slope: 35, min: -2, max: 1.5 },
+  clothing: { neutral: 0.11, slope: 30, min: -4, max: 2 },
+} satisfies Record<string, Cue>;
+
+/** On another day the light and the clothes differ, so a colour mismatch says little. */
+const OTHER_SCENE_CUES: typeof SAME_SCENE_CUES = {
+  gradients: { ...SAME_SCENE_CUES.gradients, neutral: 0.32 },
+  proportions: SAME_SCENE_CUES.proportions,
+  skin: { ...SAME_SCENE_CUES.skin, min: 0 },
+  hair: { ...SAME_SCENE_CUES.hair, neutral: 0.1, slope: 20 },
+  clothing: { ...SAME_SCENE_CUES.clothing, min: -0.5 },
+};
+
+/** The standard deviation of each proportion between two photos of one person. */
+const PROPORTION_DEVIATIONS: [keyof FaceProportions, number][] = [
+  ['faceWidth', 0.06],
+  ['jawWidth', 0.065],
+  ['chinWidth', 0.05],
+  ['browHeight', 0.02],
+];
+
+/** One person's gradient distance grows by about this much per degree of head rotation. */
+const GRADIENT_DISTANCE_PER_DEGREE = 0.014;
+/** It is also about this much larger between faces without detail. */
+const LOW_DETAIL_GRADIENT_DISTANCE = 0.12;
+/** Less than a mismatch of clothing takes away, so that position alone never matches two people. */
+const SAME_POSITION_LOG_ODDS = 2.5;
+/** People mostly compare photos of one person, so the largest faces of two photos have this prior. */
+const MAIN_FACE_LOG_ODDS = 1;
+/** A face is its photo's main face if every other is narrower than this fraction of it. */
+const MAIN_FACE_RATIO = 0.6;
+
+const toLogOdds = (value: number, { neutral, slope, min, max }: Cue) =>
+  clamp((neutral - value) * slope, min, max);
+
+/** In degrees of yaw and pitch. Roll does not count, since every crop is rotated upright. */
+export const computePoseDifference = (first: Face, second: Face): number =>
+  Math.hypot(first.head.yaw - second.head.yaw, first.head.pitch - second.head.pitch);
+
+function computeColourDistance(first: Rgb, second: Rgb): number {
+  const red = first[0] - second[0];
+  const green = first[1] - second[1];
+  const blue = first[2] - second[2];
+  return Math.abs(red + green + blue) / 3 + Math.abs(red - green) + Math.abs(green - blue);
+}
+
+/** Returns 0 if no patch lies inside both photos. */
+function comparePatches(first: (Rgb | null)[], second: (Rgb | null)[], cue: Cue): number {
+  const distances: number[] = [];
+  for (const [index, colour] of first.entries()) {
+    const otherColour = second[index];
+    if (colour && otherColour) distances.push(computeColourDistance(colour, otherColour));
+  }
+  return distances.length > 0 ? toLogOdds(mean(distances), cue) : 0;
+}
+
+function computeProportionDistance(first: FaceProportions, second: FaceProportions): number {
+  const squaredScores = PROPORTION_DEVIATIONS.map(
+    ([name, deviation]) => ((first[name] - second[name]) / deviation) ** 2,
+  );
+  return Math.sqrt(mean(squaredScores));
+}
+
+/** From 0 for a face that is too small or blurred to show its shape, to 1. */
+const computeDetail = ({ box, sharpness }: Face) => ramp(box.width, 30, 100) * ramp(sharpness, 0.1, 0.6);
+
+/** 1 for the same position and size in the frame, and 0 from one and a half face widths apart. */
+function computePositionAgreement(first: Observation, second: Observation): number {
+  const scale = first.photo.width / second.photo.width;
+  const { x, y } = centre(second.face.box);
+  const offset = distance(centre(first.face.box), { x: x * scale, y: y * scale });
+  const widths = [first.face.box.width, second.face.box.width * scale];
+  return ramp(offset / mean(widths), 1.5, 0.5) * ramp(Math.min(...widths) / Math.max(...widths), 0.5, 0.75);
+}
+
+const isMainFace = ({ photo, face }: Observation) =>
+  photo.faces.every((other) => other === face || other.box.width < MAIN_FACE_RATIO * face.box.width);
+
+/** The log odds that two observations in different photos are of one person. */
+export function computeMatchLogOdds(first: Observation, second: Observation): number {
+  const sameScene = isSameScene(first.photo, second.photo);
+  const cues = sameScene ? SAME_SCENE_CUES : OTHER_SCENE_CUES;
+  const [a, b] = [first.face.appearance, second.face.appearance];
+  const poseDifference = computePoseDifference(first.face, second.face);
+  const poseAgreement = ramp(poseDifference, 30, 10);
+  const detail = Math.min(computeDetail(first.face), computeDetail(second.face));
+  const expectedGradientDistance =
+    GRADIENT_DISTANCE_PER_DEGREE * poseDifference + LOW_DETAIL_GRADIENT_DISTANCE * (1 - detail);
+
+  const faceLogOdds =
+    toLogOdds(1 - dot(a.gradients, b.gradients) - expectedGradientDistance, cues.gradients) +
+    toLogOdds(computeProportionDistance(a.proportions, b.proportions), cues.proportions) * detail +
+    toLogOdds(computeColourDistance(a.skinColour, b.skinColour), cues.skin);
+  const colourLogOdds =
+    comparePatches(a.hairColours, b.hairColours, cues.hair) +
+    comparePatches(a.clothingColours, b.clothingColours, cues.clothing);
+  const positionLogOdds = sameScene ? SAME_POSITION_LOG_ODDS * computePositionAgreement(first, second) : 0;
+  const priorLogOdds = isMainFace(first) && isMainFace(second) ? MAIN_FACE_LOG_ODDS : 0;
+  // Position counts only as far as the faces themselves cannot be compared.
+  return (
+    faceLogOdds * poseAgreement +
+    colourLogOdds +
+    positionLogOdds * (1 - poseAgreement * detail) +
+    priorLogOdds
+  );
+}
