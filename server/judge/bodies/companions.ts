@@ -22,11 +22,11 @@ const findBodyBox = (face: Face, shot: Shot): Box =>
     height: shot.height - face.box.y,
   };
 
-const computeFaceWidth = ({ cast }: Shot) => median(cast.subjects.map(({ face }) => face.box.width));
+const computeFaceWidth = ({ people }: Shot) => median(people.subjects.map(({ face }) => face.box.width));
 
 /** Whether the figure's head is among the faces of a group that stands in rows. */
 function isInsideGroup({ box }: Figure, shot: Shot): boolean {
-  const { subjects } = shot.cast;
+  const { subjects } = shot.people;
   const faceRegion = padded(
     boundsOf(subjects.flatMap(({ face }) => corners(face.box))),
     computeFaceWidth(shot),
@@ -36,7 +36,7 @@ function isInsideGroup({ box }: Figure, shot: Shot): boolean {
 
 function isBesideSubjects({ box, skeleton }: Figure, shot: Shot): boolean {
   const faceWidth = computeFaceWidth(shot);
-  const bodyBoxes = shot.cast.subjects.map(({ face }) => findBodyBox(face, shot));
+  const bodyBoxes = shot.people.subjects.map(({ face }) => findBodyBox(face, shot));
   const group = boundsOf(bodyBoxes.flatMap(corners));
   const gap = Math.max(group.x - box.x - box.width, box.x - group.x - group.width);
   // The frame often truncates the subjects' bodies, so the head is the better measure of distance.
@@ -51,15 +51,16 @@ export function isCompanion(figure: Figure, shot: Shot, retakes: Shot[]): boolea
   const otherFrames = retakes.filter((frame) => frame !== shot);
   const isAtFigure = (box: Box) => overlap(box, figure.box) > RETAKE_OVERLAP;
   const isMissingSubject = otherFrames.some((frame) =>
-    frame.cast.subjects.some(
-      ({ person, face }) => shot.cast.missing.includes(person) && isAtFigure(findBodyBox(face, frame)),
+    frame.people.subjects.some(
+      ({ person, face }) => shot.people.missing.includes(person) && isAtFigure(findBodyBox(face, frame)),
     ),
   );
   const isTransient =
     otherFrames.length > 0 &&
     otherFrames.every(
       (frame) =>
-        frame.cast.subjects.length <= shot.cast.subjects.length && !listPersonBoxes(frame).some(isAtFigure),
+        frame.people.subjects.length <= shot.people.subjects.length &&
+        !listPersonBoxes(frame).some(isAtFigure),
     );
   return isMissingSubject || isInsideGroup(figure, shot) || (isBesideSubjects(figure, shot) && !isTransient);
 }

@@ -6,8 +6,8 @@ export const listRetakes = (shot: Shot, set: Shot[]): Shot[] =>
   set.filter(
     (frame) =>
       frame === shot ||
-      frame.cast.subjects.some(({ person }) =>
-        shot.cast.subjects.some((subject) => subject.person === person),
+      frame.people.subjects.some(({ person }) =>
+        shot.people.subjects.some((subject) => subject.person === person),
       ),
   );
 

@@ -20,8 +20,8 @@ const RETAKE_HEAD_OVERLAP = 0.2;
 
 export const isSameHead = (first: Box, second: Box): boolean => overlap(first, second) > SAME_HEAD_OVERLAP;
 
-export function listBodySubjects({ cast, faces, bodies }: Shot): BodySubject[] {
-  const subjects = cast.subjects.map(({ person, face }) => ({
+export function listBodySubjects({ people, faces, bodies }: Shot): BodySubject[] {
+  const subjects = people.subjects.map(({ person, face }) => ({
     head: face.box,
     person,
     face,
@@ -30,7 +30,7 @@ export function listBodySubjects({ cast, faces, bodies }: Shot): BodySubject[] {
   const faceless = bodies.skeletons.filter(({ head }) => !faces.some(({ box }) => isSameHead(head, box)));
   const maxHeadWidth = Math.max(...[...subjects, ...faceless].map(({ head }) => head.width));
   const facelessSubjects = faceless.filter(({ head }) => head.width >= MIN_HEAD_RATIO * maxHeadWidth);
-  const person = facelessSubjects.length === 1 && cast.missing.length === 1 ? cast.missing[0] : undefined;
+  const person = facelessSubjects.length === 1 && people.missing.length === 1 ? people.missing[0] : undefined;
   return [...subjects, ...facelessSubjects.map((skeleton) => ({ head: skeleton.head, person, skeleton }))];
 }
 

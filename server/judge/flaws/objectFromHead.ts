@@ -1,42 +1,54 @@
-import { centre, overlap, type Box } from '../../geometry';
-import { maxBy, ramp } from '../../numbers';
-import type { Sprout } from '../../vision/bodies';
+import { centre, type Box } from '../../geometry';
+import { ramp } from '../../numbers';
+import type { Protrusion, Skeleton } from '../../vision/bodies';
 import type { DetectedObject, ObjectKind } from '../../vision/scene';
-import { createSubjectCheck, type Detection } from '../bodies/detection';
+import { areVisible } from '../bodies/anatomy';
+import { createSubjectCheck, selectStrongest, type Detection, type Range } from '../bodies/detection';
+import { isSameHead, listBodySubjects } from '../bodies/subjects';
 
-const UPRIGHT_THINGS: ObjectKind[] = ['potted plant', 'vase', 'traffic light', 'stop sign', 'parking meter'];
-/** Over a row of heads something always lines up, so it must stand out this much more for each head past two. */
-const LEVELS_A_HEAD = 8;
+const POINTS = 32;
 
-/** Against a plain sky a faint post shows; among other lines, or with little of it in the frame, a bold one does not. */
-function bandSign({ box, head, contrast, unevenness }: Sprout, people: number): Detection {
-  const shortness = ramp(box.height / head.height, 0.8, 0.2);
-  const standsOut = contrast - (0.6 + 2.4 * shortness) * unevenness - LEVELS_A_HEAD * Math.max(0, people - 2);
-  return { evidence: ramp(standsOut, 10, 30), box };
-}
+/** `Protrusion.strength`. Window bars and picture frames in ordinary rooms stay below the midpoints. */
+const STRENGTH: Record<Protrusion['kind'], Range> = { pole: [12, 32], plant: [0.2, 0.5] };
+/** Something always lines up with a row of heads, so the strength is divided by the heads in excess of one. */
+const computeGroupDivisor = (subjectCount: number) => Math.max(1, subjectCount - 1);
 
-/** A named thing about as wide as the head, which begins behind it and ends well above it. */
-function thingSign({ box, confidence }: DetectedObject, head: Box): Detection {
+const UPRIGHT_OBJECTS: ObjectKind[] = ['potted plant', 'vase', 'traffic light', 'stop sign', 'parking meter'];
+/** About two in three detections are correct at 0.3, and nearly all at 0.5. */
+const OBJECT_CONFIDENCE: Range = [0.3, 0.5];
+// In face widths. The object must be centred on the head, start behind the hair and end well above it.
+const OBJECT_OFFSET: Range = [0.5, 0.25];
+const OBJECT_WIDTH: Range = [3, 2];
+const OBJECT_TOP_ABOVE_BROWS: Range = [0.9, 1.3];
+const OBJECT_BASE_ABOVE_BROWS: Range = [0.7, 0.4];
+
+function rateObject({ box, confidence }: DetectedObject, head: Box): Detection {
   const evidence = Math.min(
-    ramp(confidence, 0.3, 0.5),
-    ramp(Math.abs(centre(box).x - centre(head).x) / head.width, 0.5, 0.25),
-    ramp(box.width / head.width, 3, 2),
-    ramp((head.y - box.y) / head.height, 0.9, 1.3),
-    ramp((head.y - box.y - box.height) / head.height, 0.7, 0.4),
+    ramp(confidence, ...OBJECT_CONFIDENCE),
+    ramp(Math.abs(centre(box).x - centre(head).x) / head.width, ...OBJECT_OFFSET),
+    ramp(box.width / head.width, ...OBJECT_WIDTH),
+    ramp((head.y - box.y) / head.height, ...OBJECT_TOP_ABOVE_BROWS),
+    ramp((head.y - box.y - box.height) / head.height, ...OBJECT_BASE_ABOVE_BROWS),
   );
   return { evidence, box };
 }
 
-export const checkObjectFromHead = createSubjectCheck(
-  'object_from_head',
-  32,
-  ({ head }, { bodies, scene, cast }) => {
-    const bands = bodies.sprouts.filter((sprout) => overlap(sprout.head, head) > 0.5);
-    const things = scene.objects.filter(({ kind }) => UPRIGHT_THINGS.includes(kind));
-    const signs = [
-      ...bands.map((band) => bandSign(band, cast.subjects.length)),
-      ...things.map((thing) => thingSign(thing, head)),
-    ];
-    return maxBy(signs, ({ evidence }) => evidence);
-  },
-);
+/** A raised arm has the shape of a pole. */
+const hasWristAbove = ({ sides }: Skeleton, head: Box) =>
+  sides.some(
+    ({ wrist }) =>
+      areVisible(wrist) && wrist.y < head.y && Math.abs(wrist.x - centre(head).x) < 1.5 * head.width,
+  );
+
+export const checkObjectFromHead = createSubjectCheck('object_from_head', POINTS, ({ head }, shot) => {
+  if (shot.bodies.skeletons.some((skeleton) => hasWristAbove(skeleton, head))) return undefined;
+  const divisor = computeGroupDivisor(listBodySubjects(shot).length);
+  return selectStrongest([
+    ...shot.bodies.protrusions
+      .filter((protrusion) => isSameHead(protrusion.head, head))
+      .map(({ kind, box, strength }) => ({ box, evidence: ramp(strength / divisor, ...STRENGTH[kind]) })),
+    ...shot.scene.objects
+      .filter(({ kind }) => UPRIGHT_OBJECTS.includes(kind))
+      .map((object) => rateObject(object, head)),
+  ]);
+});

@@ -36,8 +36,8 @@ const MIN_FRACTION_IN_DISPLAY = 0.8;
 const computeRelativeSize = (box: Box, shot: Shot) => Math.sqrt(area(box) / area(shot));
 
 /** Whether the figure is on a display, or has a face that was classified as a poster's or a statue's. */
-function isDepiction({ box }: Figure, { faces, cast, scene }: Shot): boolean {
-  const realFaces = [...cast.bystanders, ...cast.subjects.map(({ face }) => face)];
+function isDepiction({ box }: Figure, { faces, people, scene }: Shot): boolean {
+  const realFaces = [...people.bystanders, ...people.subjects.map(({ face }) => face)];
   return (
     faces.some((face) => !realFaces.includes(face) && contains(box, centre(face.box))) ||
     scene.objects.some(
@@ -65,8 +65,8 @@ const detectByBody = ({ box, confidence, skeleton, crispness }: Figure, shot: Sh
 
 /** One detection per person: the body where one was detected, otherwise the face. */
 function detectStrangers(shot: Shot, retakes: Shot[]): Detection[] {
-  if (shot.cast.subjects.length === 0) return [];
-  const faces = shot.cast.bystanders.map((face) => detectByFace(face, shot));
+  if (shot.people.subjects.length === 0) return [];
+  const faces = shot.people.bystanders.map((face) => detectByFace(face, shot));
   const bodies = shot.bodies.figures.flatMap((figure) => {
     const face = faces.find(({ box }) => contains(figure.box, centre(box)));
     if (!face && (isDepiction(figure, shot) || isCompanion(figure, shot, retakes))) return [];

@@ -29,14 +29,13 @@ export interface Hand {
   spread: number;
 }
 
-/** Something narrow that stands out from the background and ends on a head. */
-export interface Sprout {
+/** A background object that meets the top of a head. */
+export interface Protrusion {
+  kind: 'pole' | 'plant';
   head: Box;
   box: Box;
-  /** How far it stands out, in grey levels. */
-  contrast: number;
-  /** How much the background beside it varies, in grey levels. */
-  unevenness: number;
+  /** For a pole, its contrast in excess of the background's, in levels. For a plant, the fraction of `box` it covers. */
+  strength: number;
 }
 
 /** Someone whom the object detector saw, other than the people in front. */
@@ -60,12 +59,12 @@ export interface Backdrop {
 }
 
 export interface BodyMeasurements {
-  /** The people in front, where more than the head shows. */
+  /** The foreground people whose shoulders are in the frame, with or without a detected face. */
   skeletons: Skeleton[];
   hands: Hand[];
-  sprouts: Sprout[];
+  protrusions: Protrusion[];
   figures: Figure[];
-  /** Where the people in front run out of the frame: points along its edges. */
+  /** The sampled points on the frame's edges that lie on a foreground person. */
   exits: Point[];
   /** Null without people, and where they fill the photo. */
   backdrop: Backdrop | null;

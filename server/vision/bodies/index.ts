@@ -1,5 +1,5 @@
-import type { Face } from '../faces';
 import { brighten } from '../brighten';
+import type { Face } from '../faces';
 import type { Image } from '../image';
 import type { DetectedObject } from '../scene';
 import { measureBackdrop } from './backdrop';
@@ -8,33 +8,42 @@ import { findFigures } from './figures';
 import { findSitters } from './front';
 import { findHands } from './hands';
 import { readPatches } from './patches';
+import { detectProtrusions } from './protrusions';
 import { findExits, findSilhouette } from './silhouette';
 import { findSkeletons } from './skeletons';
-import { findSprout } from './sprout';
 
 export type * from './body';
 
+/** In a larger group, no single head draws enough attention for an object behind it to matter. */
+const MAX_PROTRUSION_HEAD_COUNT = 5;
+
+/** Runs no model on a photo without people in the foreground. */
 export async function measureBodies(
   image: Image,
   faces: Face[],
   objects: DetectedObject[],
 ): Promise<BodyMeasurements> {
   const people = objects.filter(({ kind }) => kind === 'person');
-  const sitters = findSitters(image, faces, people);
-  if (sitters.length === 0)
-    return { skeletons: [], hands: [], sprouts: [], figures: [], exits: [], backdrop: null };
+  const foreground = findSitters(image, faces, people);
+  if (foreground.length === 0)
+    return { skeletons: [], hands: [], protrusions: [], figures: [], exits: [], backdrop: null };
 
-  // With its exposure evened out, a dark frame hides neither its bodies nor its background.
+  // Normalising the exposure keeps a dark frame from hiding its poses and its background.
   const photo = brighten(image);
-  const frontFaces = sitters.flatMap(({ face }) => face ?? []);
-  const skeletons = await findSkeletons(photo, sitters);
-  const silhouette = await findSilhouette(photo, sitters);
+  const foregroundFaces = foreground.flatMap(({ face }) => face ?? []);
+  const skeletons = await findSkeletons(photo, foreground);
+  const silhouette = await findSilhouette(photo, foreground);
   const patches = readPatches(photo);
+  const heads =
+    foregroundFaces.length > 0 ? foregroundFaces.map(({ box }) => box) : skeletons.map(({ head }) => head);
   return {
     skeletons,
-    hands: await findHands(photo, skeletons, frontFaces),
-    sprouts: frontFaces.flatMap(({ box }) => findSprout(photo, box, silhouette) ?? []),
-    figures: await findFigures(photo, sitters, people, patches.flat()),
+    hands: await findHands(photo, skeletons, foregroundFaces),
+    protrusions:
+      heads.length > MAX_PROTRUSION_HEAD_COUNT
+        ? []
+        : heads.flatMap((head) => detectProtrusions(photo, head, silhouette)),
+    figures: await findFigures(photo, foreground, people, patches.flat()),
     backdrop: measureBackdrop(patches, silhouette, objects),
     exits: findExits(photo, silhouette),
   };
