@@ -2,12 +2,12 @@ import { describe, expect, jest, test } from '@jest/globals';
 import { act } from '@testing-library/react-native';
 
 import { useComparison } from '@/hooks/useComparison';
-import { usePhotoSource } from '@/hooks/usePhotoSource';
 import { phoneServices } from '@/services/phone';
 
 import { compare, launch, renderWithServices, until } from '../../test/phone/app';
 import { device } from '../../test/phone/device';
 import { appFiles } from '../../test/phone/disk';
+import { usePhotoSource } from '../../test/phone/photoSource';
 import format1 from '../../test/stored/format-1.json';
 import { useEntitlementStore } from './entitlementStore';
 import { setMyPick } from './historyStore';

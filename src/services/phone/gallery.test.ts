@@ -4,12 +4,11 @@ import { launchImageLibraryAsync } from 'expo-image-picker';
 import { requestPermissionsAsync } from 'expo-media-library';
 import { Platform } from 'react-native';
 
-import { usePhotoSource } from '@/hooks/usePhotoSource';
-
 import { compare, launch, pick, renderWithServices, returnToApp, until } from '../../../test/phone/app';
 import { addToLibrary, device } from '../../../test/phone/device';
 import { appFiles, wipeDisk, writeToCache } from '../../../test/phone/disk';
 import { addressOf } from '../../../test/phone/library';
+import { usePhotoSource } from '../../../test/phone/photoSource';
 import { gallery } from './gallery';
 
 const TAKEN = { exifTime: '2026:05:04 18:30:07' };
