@@ -94,7 +94,8 @@ export function winnowConfig(projectRoot: string): ExpoConfig {
         'expo-splash-screen',
         {
           image: asset('splash-icon.png'),
-          imageWidth: 160,
+          // Android masks the image to a 192 dp circle, which must contain its corners.
+          imageWidth: 128,
           backgroundColor: PAGE.light,
           dark: { backgroundColor: PAGE.dark },
         },
