@@ -7,8 +7,8 @@ import { FACE_CHECKS } from './checks/faces';
 import { PORTRAIT_CHECKS } from './checks/portrait';
 import { SCENE_CHECKS } from './checks/scene';
 import { findUnmetRequirement } from './contentRequirements';
-import { contentTypes } from './contentType';
-import { areNearDuplicates } from './flaws/nearDuplicate';
+import { classifyContentTypes } from './contentType';
+import { isNearDuplicate } from './flaws/nearDuplicate';
 import { identifyPeople } from './people';
 import { EMPHASES, type ContentRequirement, type Emphasis } from './purposes';
 import { rankPhotos, type Standing } from './rank';
@@ -32,9 +32,8 @@ function buildShots(photos: (Measurements & { hint: PhotoHint })[]): Shot[] {
   const photosWithPeople = identifyPeople(photos).map((people, index) => ({
     ...photos[index],
     people,
-    cast: people,
   }));
-  return contentTypes(photosWithPeople).map((contentType, index) => ({
+  return classifyContentTypes(photosWithPeople).map((contentType, index) => ({
     ...photosWithPeople[index],
     contentType,
   }));
@@ -64,5 +63,5 @@ export function judgeSet(photos: Measurements[], hints: PhotoHint[], purpose: Pu
     ...judgeShot(shot, set, EMPHASES[purpose]),
     index: uploadIndexes[setIndex],
   }));
-  return rankPhotos(unranked, (a, b) => areNearDuplicates(a.shot, b.shot));
+  return rankPhotos(unranked, (a, b) => isNearDuplicate(a.shot, b.shot));
 }

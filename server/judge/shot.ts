@@ -9,7 +9,6 @@ import type { PhotoPeople } from './people';
 export interface Shot extends Measurements {
   hint: PhotoHint;
   people: PhotoPeople;
-  cast: PhotoPeople;
   contentType: ContentType;
 }
 
