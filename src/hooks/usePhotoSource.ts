@@ -34,10 +34,3 @@ export function useOriginal({ assetId, assetUri }: ComparedPhoto): Original | ty
 
   return found[assetUri] ?? CHECKING;
 }
-
-/** `uri` is the best picture at hand: the original, or else the thumbnail. */
-export function usePhotoSource(photo: ComparedPhoto) {
-  const thumbnailUri = useThumbnail(photo);
-  const original = useOriginal(photo);
-  return { uri: original.state === 'present' ? original.uri : thumbnailUri, thumbnailUri, original };
-}

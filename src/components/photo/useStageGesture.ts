@@ -51,11 +51,14 @@ export function useStageGesture({
 }: StageGestureOptions) {
   /** The photo point that stays under the fingers. */
   const anchor = useSharedValue({ x: 0, y: 0 });
-  /** Fixed when a pan starts, so that a zoom animation that ends during the pan cannot change its mode. */
-  const isPaging = useSharedValue(false);
+  /** A pinch sets `none`, because on iOS an active pan continues when a second finger touches down. */
+  const panTarget = useSharedValue<'pager' | 'photo' | 'none'>('none');
 
   const pinch = Gesture.Pinch()
-    .onStart(({ focalX, focalY }) => anchor.set(photoPointAt({ x: focalX, y: focalY }, zoom.get(), frame)))
+    .onStart(({ focalX, focalY }) => {
+      panTarget.set('none');
+      anchor.set(photoPointAt({ x: focalX, y: focalY }, zoom.get(), frame));
+    })
     .onChange(({ focalX, focalY, scaleChange, numberOfPointers }) => {
       // When one finger lifts, the focal point jumps to the other.
       if (numberOfPointers < 2) return;
@@ -68,28 +71,28 @@ export function useStageGesture({
   const pan = Gesture.Pan()
     .maxPointers(1)
     .hitSlop({ horizontal: -BACK_GESTURE_INSET })
+    .onBegin(() => panTarget.set(zoom.get().scale === 1 ? 'pager' : 'photo'))
     .onStart(({ x, y }) => {
-      isPaging.set(zoom.get().scale === 1);
-      anchor.set(photoPointAt({ x, y }, zoom.get(), frame));
+      if (panTarget.get() === 'photo') anchor.set(photoPointAt({ x, y }, zoom.get(), frame));
     })
     .onUpdate(({ x, y, translationX }) => {
-      if (isPaging.get()) {
+      if (panTarget.get() === 'pager') {
         pagePosition.set(clamp(rank - translationX / pageStride, 1 - OVERSCROLL, photoCount + OVERSCROLL));
-      } else {
+      } else if (panTarget.get() === 'photo') {
         zoom.set(pinned(anchor.get(), { x, y }, zoom.get().scale, frame));
       }
     })
     .onEnd(({ x, y, translationX, velocityX, velocityY }, isSuccess) => {
-      if (isPaging.get()) {
-        const pageDelta = -(translationX + velocityX * FLING_SECONDS) / pageStride;
-        const isSwipe = isSuccess && Math.abs(pageDelta) > SWIPE_THRESHOLD;
-        const nextRank = isSwipe ? clamp(rank + Math.sign(pageDelta), 1, photoCount) : rank;
-        pagePosition.set(withTiming(nextRank, STAGE_TIMING));
-        if (nextRank !== rank) scheduleOnRN(onRankChange, nextRank);
-      } else if (isSuccess) {
+      if (isSuccess && panTarget.get() === 'photo') {
         const flingEnd = { x: x + velocityX * FLING_SECONDS, y: y + velocityY * FLING_SECONDS };
         zoom.set(animateZoom(pinned(anchor.get(), flingEnd, zoom.get().scale, frame)));
+        return;
       }
+      const pageDelta = -(translationX + velocityX * FLING_SECONDS) / pageStride;
+      const isSwipe = isSuccess && panTarget.get() === 'pager' && Math.abs(pageDelta) > SWIPE_THRESHOLD;
+      const nextRank = isSwipe ? clamp(rank + Math.sign(pageDelta), 1, photoCount) : rank;
+      pagePosition.set(withTiming(nextRank, STAGE_TIMING));
+      if (nextRank !== rank) scheduleOnRN(onRankChange, nextRank);
     });
 
   const longPress = Gesture.LongPress()
