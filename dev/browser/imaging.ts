@@ -3,21 +3,30 @@ import type { Imaging } from '@/services/types';
 
 import { readBlob } from './blobs';
 
+function createContext(width: number, height: number): OffscreenCanvasRenderingContext2D {
+  const context = new OffscreenCanvas(width, height).getContext('2d', { willReadFrequently: true });
+  if (!context) throw new Error(`Cannot create a 2D canvas context of ${width}×${height} px.`);
+  return context;
+}
+
 async function saveJpeg(bitmap: ImageBitmap, quality: number): Promise<string> {
-  const canvas = new OffscreenCanvas(bitmap.width, bitmap.height);
-  const context = canvas.getContext('2d', { willReadFrequently: true });
-  if (!context) throw new Error('The browser gave no canvas.');
+  const context = createContext(bitmap.width, bitmap.height);
   context.fillStyle = 'white';
-  context.fillRect(0, 0, canvas.width, canvas.height);
+  context.fillRect(0, 0, bitmap.width, bitmap.height);
   context.drawImage(bitmap, 0, 0);
-  return URL.createObjectURL(await canvas.convertToBlob({ type: 'image/jpeg', quality }));
+  return URL.createObjectURL(await context.canvas.convertToBlob({ type: 'image/jpeg', quality }));
 }
 
 /** The manipulator's web build resizes in a JavaScript loop, which freezes the page for each large photo. */
 export const imaging: Imaging = {
   async decode(uri) {
     return decodedImage(await createImageBitmap(await readBlob(uri)), {
-      crop: (bitmap, box) => createImageBitmap(bitmap, box.originX, box.originY, box.width, box.height),
+      // Chromium's `createImageBitmap` crops the wrong region of an image with an EXIF rotation.
+      async crop(bitmap, box) {
+        const context = createContext(box.width, box.height);
+        context.drawImage(bitmap, -box.originX, -box.originY);
+        return context.canvas.transferToImageBitmap();
+      },
       resize: (bitmap, { width, height }) =>
         createImageBitmap(bitmap, { resizeWidth: width, resizeHeight: height }),
       saveJpeg,
