@@ -5,9 +5,14 @@ import { parseArgs } from 'node:util';
 import { format, resolveConfig } from 'prettier';
 
 import { openData } from '../eval/data';
+import { ENHANCE_FITS } from './enhance';
+import { EYE_SMILE_FIT } from './eyeSmile';
 import type { Fit } from './fit';
+import { BLUR_FIT } from './scene/blur';
+import { CONTENT_FIT } from './scene/content';
+import { QUALITY_FIT } from './scene/quality';
 
-const FITS: Fit[] = [];
+const FITS: Fit[] = [BLUR_FIT, CONTENT_FIT, QUALITY_FIT, EYE_SMILE_FIT, ...ENHANCE_FITS];
 
 /** Rounding the weights to this precision changes no score by more than 0.1. */
 const SIGNIFICANT_DIGITS = 5;

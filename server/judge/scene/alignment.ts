@@ -15,6 +15,8 @@ import {
 export interface Alignment extends Mapping {
   /** The normalised cross-correlation of the aligned medium fingerprints: 1 for identical photos. */
   correlation: number;
+  /** The same for the fine fingerprints. */
+  fineCorrelation: number;
 }
 
 /** Added to the mean square of each grid, so that uniform photos and small overlaps have a low correlation. */
@@ -36,12 +38,7 @@ const REFINEMENT_LEVELS = [
 const DAMPING = 1;
 
 /** The normalised cross-correlation with `otherGrid` read at an offset in cells. Its NaN cells are skipped. */
-export function correlateGrids(
-  grid: SquareGrid,
-  otherGrid: SquareGrid,
-  columnOffset = 0,
-  rowOffset = 0,
-): number {
+function correlateGrids(grid: SquareGrid, otherGrid: SquareGrid, columnOffset = 0, rowOffset = 0): number {
   const side = getGridSide(grid);
   let product = 0;
   let energy = ENERGY_FLOOR * grid.length;
@@ -111,8 +108,11 @@ function computeAlignment(photo: Measurements, other: Measurements) {
   for (const level of REFINEMENT_LEVELS) {
     mapping = refineMapping(fingerprint[level], otherFingerprint[level], mapping);
   }
-  const correlation = correlateGrids(fingerprint.medium, warpGrid(otherFingerprint.medium, mapping));
-  return { transform: mapping.transform, correlation };
+  return {
+    transform: mapping.transform,
+    correlation: correlateGrids(fingerprint.medium, warpGrid(otherFingerprint.medium, mapping)),
+    fineCorrelation: correlateGrids(fingerprint.fine, warpGrid(otherFingerprint.fine, mapping)),
+  };
 }
 
 /** Many checks align the same pair. Entries are keyed by `scene` and are released with the request. */
@@ -121,10 +121,11 @@ const alignmentCache = new WeakMap<object, WeakMap<object, ReturnType<typeof com
 /** Registers `other` to `photo`. Swapping the arguments gives the inverse transform and the same correlation. */
 export function alignPhotos(photo: Measurements, other: Measurements): Alignment {
   const sizes = { size: photo, otherSize: other };
-  if (photo.hash === other.hash) return { ...sizes, transform: IDENTITY_TRANSFORM, correlation: 1 };
+  if (photo.hash === other.hash)
+    return { ...sizes, transform: IDENTITY_TRANSFORM, correlation: 1, fineCorrelation: 1 };
   if (photo.hash > other.hash) {
-    const { transform, correlation } = alignPhotos(other, photo);
-    return { ...sizes, transform: invertTransform(transform), correlation };
+    const inverse = alignPhotos(other, photo);
+    return { ...inverse, ...sizes, transform: invertTransform(inverse.transform) };
   }
   const alignments = alignmentCache.get(photo.scene) ?? new WeakMap();
   const alignment = alignments.get(other.scene) ?? computeAlignment(photo, other);

@@ -1,9 +1,28 @@
+import { maxBy } from '../../numbers';
 import type { Measurements } from '../../vision/measure';
 import { alignPhotos } from './alignment';
 
-/** Unrelated holiday scenes correlate below this. */
-const MIN_CORRELATION = 0.5;
+/** Bursts, brackets and blurred retakes correlate above 0.6, and 99.8% of unrelated holiday scenes below this. */
+const MIN_SCENE_CORRELATION = 0.5;
+/** Copies and still bursts correlate above this. Different people on one studio backdrop reach 0.71. */
+const MIN_FRAME_CORRELATION = 0.76;
 
-/** Whether two photos show the same view, at any exposure or sharpness. It does not compare the people in them. */
-export const isSameScene = (first: Measurements, second: Measurements): boolean =>
-  first.hash === second.hash || alignPhotos(first, second).correlation >= MIN_CORRELATION;
+/** Whether two photos show the same view, at any exposure or sharpness. It does not compare identities. */
+export const isSameScene = (photo: Measurements, other: Measurements): boolean =>
+  alignPhotos(photo, other).correlation >= MIN_SCENE_CORRELATION;
+
+/** Whether two photos also match in fine detail, so that nothing large has moved between them. */
+export function isSameFrame(photo: Measurements, other: Measurements): boolean {
+  return alignPhotos(photo, other).fineCorrelation >= MIN_FRAME_CORRELATION;
+}
+
+/** The photos of `set` that show the scene of `photo`, including `photo`. */
+export const listSceneFrames = <T extends Measurements>(photo: T, set: T[]): T[] =>
+  set.filter((other) => isSameScene(photo, other));
+
+/** The copy of `photo` in `set` with the best opinion score. Its detections are the most reliable. */
+export const findClearestCopy = <T extends Measurements>(photo: T, set: T[]): T =>
+  maxBy(
+    set.filter((other) => isSameFrame(photo, other)),
+    ({ scene }) => scene.opinionScore,
+  ) ?? photo;

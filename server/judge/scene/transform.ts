@@ -1,4 +1,4 @@
-import type { Size } from '../../geometry';
+import { area, boxAround, centre, type Box, type Size } from '../../geometry';
 import { getGridSide, type SquareGrid } from '../../vision/scene/squareGrid';
 
 /** A similarity transform between normalised coordinates: the origin is the photo's centre and its area is 1. */
@@ -42,15 +42,15 @@ export function warpGrid(otherGrid: SquareGrid, { transform, size, otherSize }: 
   const otherFrame = normaliseSize(otherSize);
   const cosine = transform.scale * Math.cos(transform.angle);
   const sine = transform.scale * Math.sin(transform.angle);
-  const centre = (side - 1) / 2;
+  const middle = (side - 1) / 2;
   const warped = new Float32Array(otherGrid.length).fill(NaN);
   for (let row = 0; row < side; row++) {
     for (let column = 0; column < side; column++) {
-      const x = (column - centre) * frame.width;
-      const y = (row - centre) * frame.height;
-      const otherColumn = (cosine * x - sine * y + transform.x * side) / otherFrame.width + centre;
-      const otherRow = (sine * x + cosine * y + transform.y * side) / otherFrame.height + centre;
-      if (Math.abs(otherColumn - centre) > side / 2 || Math.abs(otherRow - centre) > side / 2) continue;
+      const x = (column - middle) * frame.width;
+      const y = (row - middle) * frame.height;
+      const otherColumn = (cosine * x - sine * y + transform.x * side) / otherFrame.width + middle;
+      const otherRow = (sine * x + cosine * y + transform.y * side) / otherFrame.height + middle;
+      if (Math.abs(otherColumn - middle) > side / 2 || Math.abs(otherRow - middle) > side / 2) continue;
       const left = Math.min(side - 2, otherColumn | 0);
       const top = Math.min(side - 2, otherRow | 0);
       const upper = top * side + left;
@@ -63,4 +63,20 @@ export function warpGrid(otherGrid: SquareGrid, { transform, size, otherSize }: 
     }
   }
   return warped;
+}
+
+/** Maps a box in the first photo's pixels to the other photo's. The box stays axis-aligned. */
+export function mapBox(box: Box, { transform, size, otherSize }: Mapping): Box {
+  const [unitLength, otherUnitLength] = [size, otherSize].map((photoSize) => Math.sqrt(area(photoSize)));
+  const { x, y } = composeTransforms(transform, {
+    ...IDENTITY_TRANSFORM,
+    x: (centre(box).x - size.width / 2) / unitLength,
+    y: (centre(box).y - size.height / 2) / unitLength,
+  });
+  const scale = (transform.scale * otherUnitLength) / unitLength;
+  const mappedCentre = {
+    x: x * otherUnitLength + otherSize.width / 2,
+    y: y * otherUnitLength + otherSize.height / 2,
+  };
+  return boxAround(mappedCentre, box.width * scale, box.height * scale);
 }

@@ -1,63 +1,76 @@
 import { mean } from '../../numbers';
-import { byTile, DIRECTIONS, TILES, type Bends } from './bends';
 import { deviation, opponents, type Samples } from './colour';
 import type { Exposure } from './exposure';
-import type { Focus } from './focus';
+import { TILES_PER_SIDE, type Tile } from './tiles';
 
-const SHARES = [0.1, 0.3, 0.5, 0.7, 0.9, 0.98];
+const QUANTILES = [0.1, 0.3, 0.5, 0.7, 0.9, 0.98];
+const SCALES = ['fine', 'medium', 'coarse'] as const;
 
-/** The shape of a distribution, in a few numbers. */
-function spread(values: Float32Array): number[] {
+function computeQuantiles(values: Float32Array): number[] {
   const sorted = values.toSorted();
-  return SHARES.map((share) => sorted[Math.floor(share * sorted.length)]);
+  return QUANTILES.map((fraction) => sorted[Math.floor(fraction * sorted.length)]);
 }
 
-const isCentral = (_: number, tile: number) =>
-  [tile % TILES, Math.floor(tile / TILES)].every((place) => Math.abs(place + 0.5 - TILES / 2) < TILES / 4);
+const isCentralTile = (_tile: Tile, index: number) =>
+  [index % TILES_PER_SIDE, Math.floor(index / TILES_PER_SIDE)].every(
+    (coordinate) => Math.abs(coordinate + 0.5 - TILES_PER_SIDE / 2) < TILES_PER_SIDE / 4,
+  );
 
-/** Sharpness and noise: how much detail there is at each scale, where, and in which directions. */
-export function describeDetail(bends: Bends, focus: Focus): number[] {
-  const scales = [bends.fine, bends.middle, bends.coarse];
-  const [fine, middle, coarse] = scales.map(byTile);
-  // The constants make a plain tile read as soft, and not as a ratio of two noises.
-  const ratios = (finer: Float32Array, coarser: Float32Array) =>
-    finer.map((energy, i) => Math.log((energy + 0.5) / (coarser[i] + 30)));
-  const directions = scales.map((values) =>
-    Array.from({ length: DIRECTIONS }, (_, direction) =>
-      Math.log(mean(values.filter((__, at) => at % DIRECTIONS === direction)) + 0.1),
-    ),
-  );
-  const falls = [0, 1].map((scale) =>
-    directions[scale].map((energy, i) => energy - directions[scale + 1][i]),
-  );
-  const proven = focus.sharpness.map((value, tile) => Math.sqrt(value * focus.evidence[tile]));
+/** The offsets make a uniform tile read as soft instead of as a ratio of two noise terms. */
+const computeLogRatios = (finer: Float32Array, coarser: Float32Array) =>
+  finer.map((energy, index) => Math.log((energy + 0.5) / (coarser[index] + 30)));
+
+function describeScales(tiles: Tile[]): number[] {
+  const [fine, medium, coarse] = SCALES.map((scale) => Float32Array.from(tiles, (tile) => mean(tile[scale])));
   return [
-    ...[fine, middle, coarse, coarse.filter(isCentral)].flatMap(spread).map(Math.log1p),
-    ...[ratios(fine, middle), ratios(middle, coarse), ratios(fine, coarse), proven].flatMap(spread),
-    ...[ratios(fine, coarse), proven].flatMap((values) => spread(values.filter(isCentral))),
-    ...[...directions, ...falls].flatMap((values) => [Math.min(...values), Math.max(...values)]),
-    ...falls.flatMap((values) => [mean(values), mean(values.slice(0, 2))]),
+    ...[fine, medium, coarse].flatMap(computeQuantiles).map(Math.log1p),
+    ...computeQuantiles(computeLogRatios(fine, medium)),
+    ...computeQuantiles(computeLogRatios(medium, coarse)),
+    ...computeQuantiles(computeLogRatios(fine, coarse)),
   ];
 }
 
-export function describeLight(exposure: Exposure): number[] {
-  const { black, shadows, median, lights, highlights, white, burnt } = exposure;
+/** Motion blur shows as a gap between the weakest and the strongest direction. */
+function describeDirections(tiles: Tile[]): number[] {
+  const logEnergies = SCALES.map((scale) =>
+    tiles[0][scale].map((_, direction) => Math.log(mean(tiles.map((tile) => tile[scale][direction])) + 0.1)),
+  );
+  const slopes = [0, 1].map((scaleIndex) =>
+    logEnergies[scaleIndex].map((energy, direction) => energy - logEnergies[scaleIndex + 1][direction]),
+  );
+  return [...logEnergies, ...slopes].flatMap((values) => [
+    Math.min(...values),
+    mean(values),
+    Math.max(...values),
+  ]);
+}
+
+export const describeDetail = (tiles: Tile[]): number[] => [
+  ...describeScales(tiles),
+  ...describeScales(tiles.filter(isCentralTile)),
+  ...describeDirections(tiles),
+];
+
+export function describeExposure(exposure: Exposure): number[] {
+  const { meanLuma, lumaDeviation, lumaPercentiles, whiteLevel, clippedFraction, shadowDepth } = exposure;
   return [
-    ...[black, shadows, median, lights, highlights, white, burnt].map(Math.sqrt),
-    exposure.mean,
-    exposure.contrast,
-    (exposure.mean - 115) ** 2,
+    ...[...Object.values(lumaPercentiles), whiteLevel, clippedFraction].map(Math.sqrt),
+    meanLuma,
+    lumaDeviation,
+    shadowDepth ** 2,
+    (meanLuma - 115) ** 2,
   ];
 }
 
 export function describeColour(samples: Samples): number[] {
   const { red, green, blue } = samples;
-  const lowest = red.map((level, i) => Math.min(level, green[i], blue[i]));
-  const chroma = red.map((level, i) => Math.max(level, green[i], blue[i]) - lowest[i]);
+  const minChannel = red.map((level, index) => Math.min(level, green[index], blue[index]));
+  const chroma = red.map((level, index) => Math.max(level, green[index], blue[index]) - minChannel[index]);
+  const saturation = chroma.map((value, index) => value / (value + minChannel[index] + 10));
   return [
     ...opponents(samples).flatMap((values) => [mean(values), Math.sqrt(deviation(values))]),
-    ...spread(chroma).map(Math.sqrt),
-    ...spread(chroma.map((value, i) => value / (value + lowest[i] + 10))),
-    ...spread(lowest).slice(0, 2),
+    ...computeQuantiles(chroma).map(Math.sqrt),
+    ...computeQuantiles(saturation),
+    ...computeQuantiles(minChannel).slice(0, 2),
   ];
 }

@@ -1,28 +1,18 @@
 import type { Image } from '../image';
-import { measureBends } from './bends';
 import { samplesOf } from './colour';
-import { describeColour, describeDetail, describeLight } from './descriptors';
+import { describeColour, describeDetail, describeExposure } from './descriptors';
 import { detect } from './detector';
 import { measureExposure } from './exposure';
-import { measureFocus } from './focus';
 import { previewOf } from './preview';
+import { measureTiles } from './tiles';
 
-/** The numbers that the fitted models read. */
-export type Features = Record<'pixels' | 'textures' | 'things', Float32Array>;
-
-/** The features, and what was measured on the way to them. It needs no fitted weights. */
+/** Runs the detector and computes the inputs of the fitted models. It reads no fitted weights. */
 export async function measureFeatures(image: Image) {
   const preview = previewOf(image);
-  const { objects, textures, things } = await detect(preview, image);
+  const { objects, textures: textureFeatures, things: contentFeatures } = await detect(preview, image);
   const exposure = measureExposure(preview);
   const samples = samplesOf(preview);
-  const bends = measureBends(image);
-  const focus = measureFocus(bends, exposure.white);
-  const pixels = Float32Array.of(
-    ...describeDetail(bends, focus),
-    ...describeLight(exposure),
-    ...describeColour(samples),
-  );
-  const features: Features = { pixels, textures, things };
-  return { features, preview, samples, objects, exposure, focus };
+  const tiles = measureTiles(image);
+  const pixelFeatures = [...describeDetail(tiles), ...describeExposure(exposure), ...describeColour(samples)];
+  return { preview, samples, objects, exposure, tiles, pixelFeatures, textureFeatures, contentFeatures };
 }

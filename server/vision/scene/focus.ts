@@ -1,37 +1,51 @@
-import { byTile, DIRECTIONS, TILES, type Bends } from './bends';
+import { mean, quantile } from '../../numbers';
+import type { Tile } from './tiles';
 
-/** How sharp each part of the photo is, tile by tile and row by row. */
-export interface Focus {
-  tilesASide: number;
-  /**
-   * Fine detail over coarse detail in the tile's worst direction, so that motion counts and exposure does not.
-   * A crisp edge has about 0.4, one blurred by a pixel 0.2, and by three pixels 0.1.
-   */
-  sharpness: Float32Array;
-  /** From 0 for a plain tile, which says nothing of focus, to 1 for one with strong edges. */
-  evidence: Float32Array;
+/** The input of the blur model, per tile. */
+export interface FocusFeatures {
+  tileFeatures: number[][];
+  /** From 0 for a uniform tile, whose blur cannot be measured, to 1 for a tile with strong contrast. */
+  confidences: Float32Array;
+  /** The standard deviation of luma in the smoothest tiles. Texture that fills the photo also raises it. */
+  noiseLevel: number;
 }
 
-/** What rounding and JPEG blocks leave in a smooth area, in squared levels. */
-const JPEG_NOISE = 2;
-/** Edges of this share of the photo's white are half as telling as the strongest. */
-const TELLING_CONTRAST = 0.08;
-/** Along a straight edge there is nothing to blur, so each direction borrows this much from the others. */
-const BORROWED = 0.04;
+/** The second difference of white noise has this multiple of its variance. */
+const NOISE_GAIN = 6;
+/** Most photos are smooth in at least this fraction of their tiles. */
+const SMOOTH_TILE_FRACTION = 0.15;
+/** The second-difference energy that rounding and JPEG blocks leave in a smooth area. */
+const QUANTISATION_ENERGY = 2;
+/** A tile whose standard deviation is this fraction of the white level has a confidence of 0.5. */
+const HALF_CONFIDENCE_CONTRAST = 0.05;
 
-export function measureFocus(bends: Bends, white: number): Focus {
-  const means = { fine: byTile(bends.fine), middle: byTile(bends.middle), coarse: byTile(bends.coarse) };
-  const sharpness = means.coarse.map((_, tile) => {
-    let worst = 1;
-    for (let at = tile * DIRECTIONS; at < (tile + 1) * DIRECTIONS; at++) {
-      const energy = (scale: keyof Bends) =>
-        Math.max(0, bends[scale][at] - JPEG_NOISE) + BORROWED * (means[scale][tile] + Number.EPSILON);
-      const coarse = energy('coarse');
-      worst = Math.min(worst, Math.sqrt((Math.sqrt(energy('fine') / coarse) * energy('middle')) / coarse));
-    }
-    return worst;
-  });
-  const telling = (TELLING_CONTRAST * white) ** 2 + 10 * JPEG_NOISE;
-  const evidence = means.coarse.map((energy) => energy ** 2 / (energy ** 2 + telling ** 2));
-  return { tilesASide: TILES, sharpness, evidence };
+export function computeFocusFeatures(tiles: Tile[], whiteLevel: number): FocusFeatures {
+  const noiseEnergy = quantile(
+    tiles.map(({ fine }) => Math.min(...fine)),
+    SMOOTH_TILE_FRACTION,
+  );
+  const noiseVariance = noiseEnergy / NOISE_GAIN;
+  const toLogEnergy = (energy: number) =>
+    Math.log(Math.max(0, energy - noiseEnergy) + noiseVariance + QUANTISATION_ENERGY);
+  const summariseDirections = (energies: number[]) => {
+    const logEnergies = energies.map(toLogEnergy);
+    return [Math.min(...logEnergies), mean(logEnergies), Math.max(...logEnergies)];
+  };
+  const signalVariances = tiles.map(({ lumaVariance }) => Math.max(0, lumaVariance - noiseVariance));
+  const halfConfidenceVariance =
+    (HALF_CONFIDENCE_CONTRAST * whiteLevel) ** 2 + noiseEnergy + QUANTISATION_ENERGY;
+  return {
+    tileFeatures: tiles.map(({ fine, medium, coarse }, index) => [
+      ...summariseDirections(fine),
+      ...summariseDirections(medium),
+      ...summariseDirections(coarse),
+      Math.log1p(signalVariances[index]),
+      Math.log1p(noiseVariance),
+    ]),
+    confidences: Float32Array.from(
+      signalVariances,
+      (variance) => variance ** 2 / (variance ** 2 + halfConfidenceVariance ** 2),
+    ),
+    noiseLevel: Math.sqrt(noiseVariance),
+  };
 }

@@ -1,11 +1,17 @@
 import type { Image } from '../image';
 import { measureColour, type Colour } from './colour';
-import type { Exposure } from './exposure';
-import { measureFeatures, type Features } from './features';
+import { measureClippedSky, type Exposure } from './exposure';
+import { measureFeatures } from './features';
 import { computeFingerprint, type Fingerprint } from './fingerprint';
-import type { Focus } from './focus';
+import { computeFocusFeatures } from './focus';
+import { predictLinear } from './linearModel';
 import type { DetectedObject } from './objects';
+import { computeOrientationHistogram } from './orientation';
+import { downsampleGrid, type SquareGrid } from './squareGrid';
 import { createThumbnail } from './thumbnail';
+import blurModel from './weights/blur.json';
+import contentModels from './weights/content.json';
+import qualityModel from './weights/quality.json';
 
 export type { ObjectKind } from './objectKinds';
 export type { DetectedObject } from './objects';
@@ -13,15 +19,45 @@ export type { DetectedObject } from './objects';
 /** Measurements of a photo as a whole. */
 export interface SceneMeasurements {
   objects: DetectedObject[];
-  exposure: Exposure;
-  focus: Focus;
+  /** About 1 for the matching type and 0 for the others. Meaningful only for a photo without people. */
+  contentScores: Record<'landscape' | 'pet' | 'object', number>;
+  exposure: Exposure & Record<'mean' | 'lights', number>;
+  /** The fraction of the upper half that is pure white. */
+  clippedSkyFraction: number;
   colour: Colour;
+  /** Per tile: the natural logarithm of the blur radius in pixels, and the 0–1 confidence in it. */
+  focus: Record<'logBlurRadii' | 'confidences' | 'sharpness', SquareGrid>;
+  /** The standard deviation of luma in the smoothest tiles. */
+  noiseLevel: number;
+  /** The predicted mean opinion score for technical quality: about 25 is poor and 75 is good. */
+  opinionScore: number;
   fingerprint: Fingerprint;
-  features: Features;
+  /** Mean red, green and blue levels at 32 cells per side. */
+  colourGrids: SquareGrid[];
+  orientationHistogram: Float32Array;
 }
 
 export async function measureScene(image: Image): Promise<SceneMeasurements> {
-  const { objects, exposure, focus, samples, preview, features } = await measureFeatures(image);
-  const fingerprint = computeFingerprint(createThumbnail(preview).luma);
-  return { objects, exposure, focus, colour: measureColour(samples), fingerprint, features };
+  const { preview, samples, objects, exposure, tiles, pixelFeatures, textureFeatures, contentFeatures } =
+    await measureFeatures(image);
+  const { tileFeatures, confidences, noiseLevel } = computeFocusFeatures(tiles, exposure.whiteLevel);
+  const logBlurRadii = Float32Array.from(tileFeatures, (features) => predictLinear(blurModel, features));
+  const thumbnail = createThumbnail(preview);
+  return {
+    objects,
+    contentScores: {
+      landscape: predictLinear(contentModels.landscape, contentFeatures),
+      pet: predictLinear(contentModels.pet, contentFeatures),
+      object: predictLinear(contentModels.object, contentFeatures),
+    },
+    exposure: { ...exposure, mean: exposure.meanLuma, lights: exposure.lumaPercentiles[90] },
+    clippedSkyFraction: measureClippedSky(thumbnail),
+    colour: measureColour(samples),
+    focus: { logBlurRadii, confidences, sharpness: logBlurRadii.map((value) => Math.exp(-value)) },
+    noiseLevel,
+    opinionScore: predictLinear(qualityModel, [...pixelFeatures, ...textureFeatures]),
+    fingerprint: computeFingerprint(thumbnail.luma),
+    colourGrids: [thumbnail.red, thumbnail.green, thumbnail.blue].map(downsampleGrid),
+    orientationHistogram: computeOrientationHistogram(preview, image),
+  };
 }
