@@ -9,7 +9,7 @@ export function createSubjectCheck(
   computePoints: (subject: Subject, shot: Shot) => number,
 ): Check {
   return (shot) =>
-    aggregateSubjectPenalties(showsPeople(shot) ? shot.cast.subjects : [], (subject) => ({
+    aggregateSubjectPenalties(showsPeople(shot) ? shot.people.subjects : [], (subject) => ({
       cause,
       points: computePoints(subject, shot),
     }));

@@ -1,7 +1,24 @@
 import { ramp } from '../../numbers';
+import { PLAIN_SKIN_CAST } from '../flaws/skinTone';
+import { computeDimming } from '../portrait/dimming';
 import { createSubjectCheck } from '../portrait/subjectCheck';
 
-export const checkFaceLight = createSubjectCheck(
-  'face_light',
-  ({ face }) => 14 * ramp(face.light.underlit, 0, 0.6) + 20 * face.light.blown,
-);
+const DIM_POINTS = 18;
+const CLIPPED_POINTS = 26;
+const UNEVEN_POINTS = 10;
+const TINT_POINTS = 6;
+/** Soft side light stays below the first value; at the second, one cheek is in hard shadow. */
+const UNEVENNESS_RANGE = [0.15, 0.6] as const;
+/** The studio portraits of the London set stay below it, in every group. */
+const NATURAL_SKIN_CAST = 8;
+
+/** Light that is dim, harsh, one-sided or tinted, short of a flaw. */
+export const checkFaceLight = createSubjectCheck('face_light', (subject) => {
+  const { light, skinCast } = subject.face;
+  return (
+    DIM_POINTS * Math.max(light.underlit, computeDimming(subject)) +
+    CLIPPED_POINTS * light.clippedFraction +
+    UNEVEN_POINTS * ramp(light.unevenness, ...UNEVENNESS_RANGE) +
+    TINT_POINTS * ramp(skinCast, NATURAL_SKIN_CAST, PLAIN_SKIN_CAST)
+  );
+});

@@ -1,35 +1,35 @@
-import { clamp, degrees, mean } from '../../numbers';
+import { degrees, mean } from '../../numbers';
 import type { Head } from './head';
-import { eyeCentre, type Side } from './landmarks';
+import { eyeCentre } from './landmarks';
 import { visibleSides } from './patches';
 
-/** The line of sight from head pose and iris offset, in degrees from the camera axis. */
+/** The line of sight, from head pose and iris offset together, in degrees from the camera. */
 export interface Gaze {
   /** Positive to the photo's right. */
   yaw: number;
-  /** Positive downwards. */
+  /** Positive downwards. The eyelids follow the iris, so it is less sensitive than `yaw`. */
   pitch: number;
 }
 
-/** In eye spans: the iris turns about a point 12 mm behind it and 5 mm behind the corners, of a 63 mm span. */
-const IRIS_RADIUS = 0.19;
-const PIVOT_DEPTH = 0.08;
-/** In eye spans: how far above the line of the corners an iris sits when it looks straight ahead. */
-const IRIS_REST = 0.025;
-
-function computeEyeGaze(eye: Side, { angle, span, pose }: Head): Gaze {
-  const centre = eyeCentre(eye);
-  const x = (eye.iris.x - centre.x) / span;
-  const y = (eye.iris.y - centre.y) / span;
-  const computeAngle = (offset: number, headAngle: number) =>
-    degrees(Math.asin(clamp((offset + PIVOT_DEPTH * Math.sin(headAngle / degrees(1))) / IRIS_RADIUS, -1, 1)));
-  return {
-    yaw: computeAngle(x * Math.cos(angle) + y * Math.sin(angle), pose.yaw),
-    pitch: computeAngle(y * Math.cos(angle) - x * Math.sin(angle) + IRIS_REST, pose.pitch),
-  };
-}
+/** In eye spans: a 12 mm eyeball radius, of a 63 mm span. */
+const EYEBALL_RADIUS = 0.19;
+/**
+ * The eye corners lie in front of the eyeball's centre, so under eye contact the iris shifts against a head
+ * rotation. These fractions of the head angle cancel that shift on the front views of the London set.
+ */
+const HEAD_YAW_WEIGHT = 0.6;
+const HEAD_PITCH_WEIGHT = 0.15;
+/** In eye spans: the median height of the iris above the eye corners in the same front views. */
+const IRIS_REST_HEIGHT = 0.028;
 
 export function measureGaze(head: Head): Gaze {
-  const gazes = visibleSides(head).map((side) => computeEyeGaze(head.seen.sides[side], head));
-  return { yaw: mean(gazes.map(({ yaw }) => yaw)), pitch: mean(gazes.map(({ pitch }) => pitch)) };
+  const eyes = visibleSides(head).map((side) => head.seen.sides[side]);
+  const offsetX = mean(eyes.map((eye) => eye.iris.x - eyeCentre(eye).x)) / head.span;
+  const offsetY = mean(eyes.map((eye) => eye.iris.y - eyeCentre(eye).y)) / head.span;
+  const horizontalOffset = offsetX * Math.cos(head.angle) + offsetY * Math.sin(head.angle);
+  const verticalOffset = offsetY * Math.cos(head.angle) - offsetX * Math.sin(head.angle) + IRIS_REST_HEIGHT;
+  return {
+    yaw: degrees(horizontalOffset / EYEBALL_RADIUS) + HEAD_YAW_WEIGHT * head.pose.yaw,
+    pitch: degrees(verticalOffset / EYEBALL_RADIUS) + HEAD_PITCH_WEIGHT * head.pose.pitch,
+  };
 }

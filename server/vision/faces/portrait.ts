@@ -5,6 +5,7 @@ import type { Head } from './head';
 import { measureLight, type FaceLight } from './light';
 import { skinPatches } from './patches';
 import { measureSharpness } from './sharpness';
+import { measureSkinCast } from './skinCast';
 
 /** How one face looks in one photo. */
 export interface PortraitMeasurements {
@@ -13,13 +14,17 @@ export interface PortraitMeasurements {
   /** From 0 (heavily blurred) to 1 (sharp), independent of exposure. Below 0.4 the blur is plainly visible. */
   sharpness: number;
   light: FaceLight;
+  /** The skin colour's distance from natural skin: under 10 in white light, and over 18 in a plain cast. */
+  skinCast: number;
 }
 
 export async function measurePortrait(image: Image, head: Head): Promise<PortraitMeasurements> {
+  const skinPixels = skinPatches(image, head).flat();
   return {
     expression: await measureExpression(image, head),
     gaze: measureGaze(head),
     sharpness: measureSharpness(image, head),
-    light: measureLight(image, head, skinPatches(image, head)),
+    light: measureLight(image, head, skinPixels),
+    skinCast: measureSkinCast(image, skinPixels),
   };
 }

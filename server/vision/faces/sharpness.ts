@@ -1,64 +1,74 @@
-import { boxAround, intersection, type Box } from '../../geometry';
+import { boxAround, frameOf, intersection, padded } from '../../geometry';
 import { mean, ramp } from '../../numbers';
 import type { Image } from '../image';
 import type { Head } from './head';
 import { visibleSides } from './patches';
 
-/** Across, down and the two diagonals. Motion blurs only one of them. */
+/** Horizontal, vertical and both diagonals. Motion blurs only one of them. */
 const DIRECTIONS = [
-  [1, 0],
-  [0, 1],
-  [1, 1],
-  [-1, 1],
+  { x: 1, y: 0 },
+  { x: 0, y: 1 },
+  { x: 1, y: 1 },
+  { x: -1, y: 1 },
 ];
+const WORST_DIRECTION_WEIGHT = 0.7;
 
-/** Faces with a wider eye span than this are read at wider gaps, since a pixel of blur shows less on them. */
-const SPAN_AT_ONE_PIXEL = 30;
-const FAR_GAP = 3;
-/** The slopes of nine in ten studio portraits are under the first; a 4 px blur takes them to the second. */
-const CRISP_SLOPE = 0.45;
-const SMEARED_SLOPE = 0.95;
+/** In pixels. At a step of 1, noise and JPEG artefacts dominate a blurred face. */
+const FINE_STEP = 2;
+const COARSE_STEP = 6;
+/** Above this eye span in pixels the steps grow with its square root, since a pixel of blur shows less. */
+const REFERENCE_SPAN = 30;
+/** The median slope of the London set's studio portraits, and of their copies with a Gaussian blur of 2 px. */
+const SHARP_SLOPE = 0.35;
+const BLURRED_SLOPE = 1.25;
 
-/** The logarithm of the typical step between pixels this far apart. Fourth powers let edges outweigh noise. */
-function stepSize({ luma, width }: Image, boxes: Box[], x: number, y: number): number {
-  const ahead = y * width + x;
-  let total = 1;
-  for (const box of boxes) {
-    const left = Math.ceil(box.x) - (x >> 1);
-    const top = Math.ceil(box.y) - (y >> 1);
-    for (let row = top; row < top + box.height; row++) {
-      for (let at = row * width + left, end = at + box.width; at < end; at++) {
-        const step = luma[at + ahead] - luma[at];
-        total += step * step * (step * step);
+/** Returns pixel indices on the eyes and the mouth, at least `margin` pixels from the photo's edges. */
+function sampleFeaturePixels(image: Image, head: Head, margin: number): number[] {
+  const eyeBoxes = visibleSides(head).map((side) =>
+    boxAround(head.place(side ? 0.45 : -0.45, -0.08, -0.1), 0.6 * head.span),
+  );
+  const mouthBox = boxAround(head.place(0, 0.85, -0.35), 0.8 * head.span);
+  const stride = Math.ceil(head.span / (2 * REFERENCE_SPAN));
+  const pixels: number[] = [];
+  for (const featureBox of [...eyeBoxes, mouthBox]) {
+    const box = intersection(featureBox, padded(frameOf(image), -margin));
+    for (let y = Math.ceil(box.y); y < box.y + box.height; y++) {
+      for (let x = Math.ceil(box.x) + (y % stride); x < box.x + box.width; x += stride) {
+        pixels.push(y * image.width + x);
       }
     }
+  }
+  return pixels;
+}
+
+/** The log 4-norm of the second differences: smooth shading cancels out, and edges outweigh noise. */
+function computeEdgeResponse(luma: Uint8Array, pixels: number[], indexOffset: number): number {
+  let total = 1;
+  for (const index of pixels) {
+    const difference = luma[index - indexOffset] - 2 * luma[index] + luma[index + indexOffset];
+    const square = difference * difference;
+    total += square * square;
   }
   return Math.log(total) / 4;
 }
 
 /**
- * Across a crisp edge, neighbouring pixels differ as much as distant ones; across a blurred edge the difference
- * grows with the gap. The slope of that growth, on the eyes and mouth, depends on neither exposure nor skin colour.
+ * Across a sharp edge, near pixels differ as much as distant ones; across a blurred edge the difference grows
+ * with the step. The log-log slope of that growth depends on neither exposure nor skin colour.
  */
 export function measureSharpness(image: Image, head: Head): number {
-  const near = Math.max(1, Math.sqrt(head.span / SPAN_AT_ONE_PIXEL));
-  const margin = Math.ceil(FAR_GAP * near);
-  const inside = { x: margin, y: margin, width: image.width - 2 * margin, height: image.height - 2 * margin };
-  const eyes = visibleSides(head).map((side) =>
-    boxAround(head.place(side ? 0.45 : -0.45, -0.08, -0.1), 0.6 * head.span),
-  );
-  const mouth = boxAround(head.place(0, 0.85, -0.35), 0.8 * head.span);
-  const boxes = [...eyes, mouth].map((box) => intersection(box, inside));
-
-  const slopes = DIRECTIONS.map(([x, y]) => {
-    const stepAt = (gap: number) => {
-      const whole = Math.floor(gap);
-      const low = stepSize(image, boxes, x * whole, y * whole);
-      if (gap === whole) return low;
-      const high = stepSize(image, boxes, x * (whole + 1), y * (whole + 1));
-      return low + ((high - low) * Math.log(gap / whole)) / Math.log((whole + 1) / whole);
+  const scale = Math.max(1, Math.sqrt(head.span / REFERENCE_SPAN));
+  const pixels = sampleFeaturePixels(image, head, Math.floor(COARSE_STEP * scale) + 1);
+  const slopes = DIRECTIONS.map(({ x, y }) => {
+    const unitOffset = y * image.width + x;
+    const interpolateResponse = (step: number) => {
+      const lower = computeEdgeResponse(image.luma, pixels, Math.floor(step) * unitOffset);
+      const upper = computeEdgeResponse(image.luma, pixels, Math.ceil(step) * unitOffset);
+      return lower + (upper - lower) * (step % 1);
     };
-    return (stepAt(FAR_GAP * near) - stepAt(near)) / Math.log(FAR_GAP);
+    const growth = interpolateResponse(COARSE_STEP * scale) - interpolateResponse(FINE_STEP * scale);
+    return growth / Math.log(COARSE_STEP / FINE_STEP);
   });
-  return ramp((Math.max(...slopes) + mean(slopes)) / 2, SMEARED_SLOPE, CRISP_SLOPE);
+  const slope = WORST_DIRECTION_WEIGHT * Math.max(...slopes) + (1 - WORST_DIRECTION_WEIGHT) * mean(slopes);
+  return ramp(slope, BLURRED_SLOPE, SHARP_SLOPE);
 }
