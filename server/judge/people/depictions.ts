@@ -7,8 +7,8 @@ import type { HintedPhoto, Observation, Track } from './types';
 const DISPLAY_KINDS: ObjectKind[] = ['tv', 'laptop', 'book', 'cell phone'];
 /** A person in front of a display extends beyond it; one shown on it has at least this fraction inside. */
 const MIN_FRACTION_IN_DISPLAY = 0.9;
-/** Fists and ears that pass the mesh score below this with the detector. */
-const MIN_CONFIDENCE = 0.5;
+/** Fists, ears and foliage that pass the mesh score below this with the detector. A photo's largest face needs less. */
+const MIN_CONFIDENCE = { largestFace: 0.5, otherFace: 0.57 };
 /** Skin is redder than grey by more than this log ratio. Stone, verdigris and monochrome prints are not. */
 const MIN_SKIN_REDNESS = 0.04;
 /** Under blue or green light, skin is still redder than the rest of the photo by this much. */
@@ -19,6 +19,22 @@ const MIN_COLOUR_VARIETY = 0.1;
 const MIN_ELEVATION = 1.5;
 /** In face widths: a head-and-shoulders picture is shorter than this, and a standing or seated person taller. */
 const MAX_BUST_HEIGHT = 3.5;
+
+/** A full-length picture is told from a person on a balcony only if its face is smaller than this ratio. */
+const MAX_PICTURE_FACE_RATIO = 0.75;
+/** What can hide the lower part of a person. */
+const OCCLUDER_KINDS: ObjectKind[] = [
+  'person',
+  'dining table',
+  'couch',
+  'chair',
+  'bench',
+  'bed',
+  'car',
+  'boat',
+  'horse',
+  'dog',
+];
 
 const getBottom = (box: Box) => box.y + box.height;
 
@@ -51,26 +67,32 @@ function lacksSkinColour({ face, photo }: Observation): boolean {
 
 /** Whether the body ends in mid-air beside a real person, with nothing in front of it that could hide the rest. */
 function isOnWall({ face, photo }: Observation): boolean {
-  const bodyBox = findBodyBox(face, photo) ?? face.box;
+  const bodyBox = findBodyBox(face, photo);
+  // The object detector misses some real people, so a face without a body is no evidence.
+  if (!bodyBox) return false;
   const pointBelow = { x: centre(face.box).x, y: getBottom(bodyBox) + face.box.width };
-  if (pointBelow.y >= photo.height || photo.scene.objects.some(({ box }) => contains(box, pointBelow)))
-    return false;
+  const isOccluded = photo.scene.objects.some(
+    ({ kind, box }) => OCCLUDER_KINDS.includes(kind) && contains(box, pointBelow),
+  );
+  if (isOccluded || pointBelow.y >= photo.height) return false;
 
   const isBust = bodyBox.height < MAX_BUST_HEIGHT * face.box.width;
   return photo.faces.some((other) => {
     const otherBodyBox = findBodyBox(other, photo);
     if (other === face || !otherBodyBox) return false;
-    const maxBottom = isBust
-      ? getBottom(otherBodyBox) - MIN_ELEVATION * other.box.width
-      : other.box.y - other.box.height;
-    return getBottom(bodyBox) < maxBottom;
+    if (isBust) return getBottom(bodyBox) < getBottom(otherBodyBox) - MIN_ELEVATION * other.box.width;
+    return getBottom(bodyBox) < otherBodyBox.y && face.box.width < MAX_PICTURE_FACE_RATIO * other.box.width;
   });
 }
 
 const isDepiction = (observation: Observation) =>
   isOnDisplay(observation) || lacksSkinColour(observation) || isOnWall(observation);
 
-/** False for a poster, a screen, a statue or a false detection, by the majority of the track's frames. */
-export const isRealPerson = (track: Track): boolean =>
-  track.some(({ face }) => face.confidence >= MIN_CONFIDENCE) &&
-  track.filter(isDepiction).length <= track.length / 2;
+const isConfident = ({ face, photo }: Observation) =>
+  face.confidence >= (face === photo.faces[0] ? MIN_CONFIDENCE.largestFace : MIN_CONFIDENCE.otherFace);
+
+/** False for a false detection, and for a poster, a screen or a statue in most of the track's frames. */
+export function isRealPerson(track: Track): boolean {
+  const isRecurring = track.some(({ photo }) => photo.hash !== track[0].photo.hash);
+  return (isRecurring || track.some(isConfident)) && track.filter(isDepiction).length <= track.length / 2;
+}

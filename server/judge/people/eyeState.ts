@@ -4,7 +4,7 @@ import { computeHintStrength } from './eyeHints';
 import { computeEyeOpenness } from './eyeOpenness';
 import {
   computeEyeResolution,
-  computeFocusVisibility,
+  computeDetailVisibility,
   computeLineOfSight,
   computeSizeVisibility,
 } from './eyeVisibility';
@@ -19,8 +19,10 @@ export const MIN_EYE_VISIBILITY = 0.5;
 /** A value at 0 and at 1 of some factor. */
 type Range = [number, number];
 
-/** By eye resolution: openness below this is closed in anyone. 99% of FairFace's open eyes lie above it. */
-const SHUT_OPENNESS: Range = [0.14, 0.17];
+/** By eye resolution: openness below this is closed in anyone. Narrow eyes in sunlight stay just above it. */
+const MIN_OPENNESS: Range = [0.095, 0.17];
+/** Nine in ten fully shut eyes measure below this. */
+const SHUT_OPENNESS = 0.17;
 /** Openness above this is open in anyone, so that one wide-eyed frame does not turn the others into blinks. */
 const MAX_HALF_SHUT_OPENNESS = 0.325;
 /** By comparability: the fraction of their own reference frame's openness below which a person's eyes are closed. */
@@ -51,7 +53,7 @@ function readEyes(track: Track): EyeReading[] {
     const { face } = observation;
     const hintOffset =
       (hintStrengths[index] - constantHint) * interpolate(HINT_OPENNESS, computeEyeResolution(face));
-    const visibilityAtAnySize = Math.min(computeLineOfSight(observation), computeFocusVisibility(face));
+    const visibilityAtAnySize = Math.min(computeLineOfSight(observation), computeDetailVisibility(face));
     return {
       face,
       openness: computeEyeOpenness(face) - hintOffset,
@@ -73,27 +75,16 @@ const computeComparability = (face: Face, reference: Face): number =>
     ramp(face.light.underlit - reference.light.underlit, 0.6, 0.2),
   );
 
-function computeRelativeBlink(
-  { face, openness }: EyeReading,
-  reference: EyeReading,
-  shutOpenness: number,
-): number {
+function computeBlink({ face, openness }: EyeReading, reference: EyeReading): number {
+  const minOpenness = interpolate(MIN_OPENNESS, computeEyeResolution(face));
   const ratio = interpolate(CLOSED_RATIO, computeComparability(face, reference.face));
-  const threshold = clamp(ratio * reference.openness, shutOpenness, MAX_HALF_SHUT_OPENNESS);
-  if (openness < threshold) return interpolate([CLOSED_BLINK, 1], ramp(openness, threshold, shutOpenness));
-  return (
-    (CLOSED_BLINK * (reference.openness - openness)) /
-    Math.max(reference.openness - threshold, OPENNESS_NOISE)
-  );
-}
-
-function computeBlink(reading: EyeReading, references: EyeReading[]): number {
-  const shutOpenness = interpolate(SHUT_OPENNESS, computeEyeResolution(reading.face));
-  if (reading.openness <= shutOpenness) return 1;
-  return Math.max(
-    0,
-    ...references.map((reference) => computeRelativeBlink(reading, reference, shutOpenness)),
-  );
+  const threshold = clamp(ratio * reference.openness, minOpenness, MAX_HALF_SHUT_OPENNESS);
+  if (openness >= threshold) {
+    const openRange = Math.max(reference.openness - threshold, OPENNESS_NOISE);
+    return (CLOSED_BLINK * (reference.openness - openness)) / openRange;
+  }
+  if (openness <= SHUT_OPENNESS) return 1;
+  return interpolate([CLOSED_BLINK, 1], ramp(openness, threshold, SHUT_OPENNESS));
 }
 
 /** Judges one person's eyes in each of their frames, against an absolute threshold and their own best frame. */
@@ -101,7 +92,10 @@ export function assessEyes(track: Track): EyeAssessment[] {
   const readings = readEyes(track);
   const readableFrames = readings.filter(({ visibility }) => visibility >= MIN_EYE_VISIBILITY);
   return readings.map((reading) => {
-    const blink = computeBlink(reading, readableFrames);
+    // With the frame as its own reference, only the absolute threshold applies.
+    const blink = Math.max(
+      ...[reading, ...readableFrames].map((reference) => computeBlink(reading, reference)),
+    );
     const isClosed = blink >= CLOSED_BLINK;
     const eyeVisibility = reading.visibility;
     const isKnown = readableFrames.includes(reading) || (isClosed && reading.isReadableWithHint);

@@ -12,18 +12,24 @@ const YAW_RANGE: Range = [56, 42];
 /** 1% of FairFace's open eyes lie above the midpoint, and two thirds of its sunglasses. */
 const LENS_OPACITY_RANGE: Range = [0.72, 0.62];
 /** Blur erases the lids of a small face long before those of a large one. Read from blurred copies of open eyes. */
-const MIN_SHARPNESS = { smallFace: 0.3, largeFace: 0 };
+const MIN_SHARPNESS = { smallFace: 0.3, largeFace: 0.05 };
 const SHARPNESS_MARGIN = 0.1;
+/** Skin highlight luma times face width. Below this, JPEG quantisation flattens the iris of a dark, small face. */
+const SIGNAL_RANGE: Range = [1000, 2000];
 
 /** From 0 for a face in a full-length group shot, whose eye is 2 px tall, to 1 for a portrait. */
 export const computeEyeResolution = ({ box }: Face): number => ramp(box.width, 55, 130);
 
 export const computeSizeVisibility = ({ box }: Face): number => ramp(box.width, ...FACE_WIDTH_RANGE);
 
-export function computeFocusVisibility(face: Face): number {
+/** 0 where blur or darkness has erased the eyes. */
+export function computeDetailVisibility(face: Face): number {
   const { smallFace, largeFace } = MIN_SHARPNESS;
   const minSharpness = smallFace + (largeFace - smallFace) * computeEyeResolution(face);
-  return ramp(face.sharpness, minSharpness - SHARPNESS_MARGIN, minSharpness + SHARPNESS_MARGIN);
+  return Math.min(
+    ramp(face.sharpness, minSharpness - SHARPNESS_MARGIN, minSharpness + SHARPNESS_MARGIN),
+    ramp(face.light.highlightLuma * face.box.width, ...SIGNAL_RANGE),
+  );
 }
 
 /** 0 for a profile, sunglasses or eyes outside the photo, which no resolution would make readable. */

@@ -7,7 +7,7 @@ import { findMissingTracks } from './missing';
 import { selectSubjectTracks } from './subjects';
 import type { HintedPhoto, PhotoPeople, Track } from './types';
 
-export type { PhotoPeople, PhotoPeople as Cast, Subject } from './types';
+export type { PhotoPeople, Subject } from './types';
 
 const computeMeanX = (track: Track) => mean(track.map(({ face, photo }) => centre(face.box).x / photo.width));
 

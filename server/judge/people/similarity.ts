@@ -15,20 +15,20 @@ interface Cue {
 
 // Each `neutral` lies between the distances of same-person and different-person pairs in bursts and studio portraits.
 const SAME_SCENE_CUES = {
-  gradients: { neutral: 0.2, slope: 12, min: -3, max: 3 },
+  gradients: { neutral: 0.17, slope: 18, min: -6, max: 3 },
   proportions: { neutral: 1.2, slope: 2, min: -4, max: 1.5 },
   skin: { neutral: 0.06, slope: 20, min: -1.5, max: 0.5 },
-  hair: { neutral: 0.085, slope: 35, min: -2, max: 1.5 },
-  clothing: { neutral: 0.11, slope: 30, min: -4, max: 2 },
+  hair: { neutral: 0.07, slope: 35, min: -2, max: 1.5 },
+  clothing: { neutral: 0.095, slope: 30, min: -4, max: 2 },
 } satisfies Record<string, Cue>;
 
 /** On another day the light and the clothes differ, so a colour mismatch says little. */
 const OTHER_SCENE_CUES: typeof SAME_SCENE_CUES = {
-  gradients: { ...SAME_SCENE_CUES.gradients, neutral: 0.32 },
+  gradients: { ...SAME_SCENE_CUES.gradients, neutral: 0.27 },
   proportions: SAME_SCENE_CUES.proportions,
   skin: { ...SAME_SCENE_CUES.skin, min: 0 },
   hair: { ...SAME_SCENE_CUES.hair, neutral: 0.1, slope: 20 },
-  clothing: { ...SAME_SCENE_CUES.clothing, min: -0.5 },
+  clothing: { ...SAME_SCENE_CUES.clothing, min: -1 },
 };
 
 /** The standard deviation of each proportion between two photos of one person. */
@@ -40,13 +40,15 @@ const PROPORTION_DEVIATIONS: [keyof FaceProportions, number][] = [
 ];
 
 /** One person's gradient distance grows by about this much per degree of head rotation. */
-const GRADIENT_DISTANCE_PER_DEGREE = 0.014;
+const GRADIENT_DISTANCE_PER_DEGREE = 0.02;
+/** In degrees. The mesh's pose differs by this much between two people who face the same way. */
+const POSE_NOISE = 6;
 /** It is also about this much larger between faces without detail. */
 const LOW_DETAIL_GRADIENT_DISTANCE = 0.12;
 /** Less than a mismatch of clothing takes away, so that position alone never matches two people. */
 const SAME_POSITION_LOG_ODDS = 2.5;
-/** People mostly compare photos of one person, so the largest faces of two photos have this prior. */
-const MAIN_FACE_LOG_ODDS = 1;
+/** People mostly compare photos of one person. Two faces from groups in different scenes are seldom one person. */
+const PRIOR_LOG_ODDS = { mainFaces: 1, sameScene: 0, otherScene: -1.5 };
 /** A face is its photo's main face if every other is narrower than this fraction of it. */
 const MAIN_FACE_RATIO = 0.6;
 
@@ -96,6 +98,11 @@ function computePositionAgreement(first: Observation, second: Observation): numb
 const isMainFace = ({ photo, face }: Observation) =>
   photo.faces.every((other) => other === face || other.box.width < MAIN_FACE_RATIO * face.box.width);
 
+function getPriorLogOdds(first: Observation, second: Observation, sameScene: boolean): number {
+  if (isMainFace(first) && isMainFace(second)) return PRIOR_LOG_ODDS.mainFaces;
+  return sameScene ? PRIOR_LOG_ODDS.sameScene : PRIOR_LOG_ODDS.otherScene;
+}
+
 /** The log odds that two observations in different photos are of one person. */
 export function computeMatchLogOdds(first: Observation, second: Observation): number {
   const sameScene = isSameScene(first.photo, second.photo);
@@ -105,7 +112,8 @@ export function computeMatchLogOdds(first: Observation, second: Observation): nu
   const poseAgreement = ramp(poseDifference, 30, 10);
   const detail = Math.min(computeDetail(first.face), computeDetail(second.face));
   const expectedGradientDistance =
-    GRADIENT_DISTANCE_PER_DEGREE * poseDifference + LOW_DETAIL_GRADIENT_DISTANCE * (1 - detail);
+    GRADIENT_DISTANCE_PER_DEGREE * Math.max(0, poseDifference - POSE_NOISE) +
+    LOW_DETAIL_GRADIENT_DISTANCE * (1 - detail);
 
   const faceLogOdds =
     toLogOdds(1 - dot(a.gradients, b.gradients) - expectedGradientDistance, cues.gradients) +
@@ -115,12 +123,13 @@ export function computeMatchLogOdds(first: Observation, second: Observation): nu
     comparePatches(a.hairColours, b.hairColours, cues.hair) +
     comparePatches(a.clothingColours, b.clothingColours, cues.clothing);
   const positionLogOdds = sameScene ? SAME_POSITION_LOG_ODDS * computePositionAgreement(first, second) : 0;
-  const priorLogOdds = isMainFace(first) && isMainFace(second) ? MAIN_FACE_LOG_ODDS : 0;
-  // Position counts only as far as the faces themselves cannot be compared.
+  // In one scene, position and matching colours count only as far as the faces themselves cannot be compared.
+  const supportWeight = sameScene ? 1 - poseAgreement * detail : 1;
+  const supportLogOdds = positionLogOdds + Math.max(0, colourLogOdds);
   return (
-    faceLogOdds * poseAgreement +
-    colourLogOdds +
-    positionLogOdds * (1 - poseAgreement * detail) +
-    priorLogOdds
+    getPriorLogOdds(first, second, sameScene) +
+    poseAgreement * faceLogOdds +
+    supportWeight * supportLogOdds +
+    Math.min(0, colourLogOdds)
   );
 }

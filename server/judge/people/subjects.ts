@@ -15,7 +15,7 @@ const NEIGHBOUR_DISTANCE = 3;
 const MAX_SELFIE_DEPTH_RATIO = 4;
 /** A face at arm's length is wider than this fraction of the photo's long side. */
 const MIN_SELFIE_FACE_FRACTION = 0.18;
-/** A face narrower than this fraction of the photo's long side, 17 of 768 px, is part of the scenery. */
+/** If no face reaches this fraction of the photo's long side, 17 of 768 px, the people are part of the scenery. */
 const MIN_FACE_FRACTION = 0.022;
 
 interface Candidate extends Observation {
@@ -60,13 +60,12 @@ function isSelfieCompanion(candidate: Candidate, main: Candidate): boolean {
 /** Grows the group from the photo's most prominent face downwards. */
 function selectPhotoSubjects(candidates: Candidate[]): Candidate[] {
   const [main, ...others] = candidates
-    .filter((candidate) => computeFaceFraction(candidate) >= MIN_FACE_FRACTION)
     .map((candidate) => ({
       ...candidate,
       prominence: candidate.face.box.width * computePosingFactor(candidate),
     }))
     .sort((a, b) => b.prominence - a.prominence);
-  if (!main) return [];
+  if (!main || computeFaceFraction(main) < MIN_FACE_FRACTION) return [];
 
   const subjects = [main];
   for (const candidate of others) {

@@ -1,19 +1,20 @@
-import { mean } from '../../numbers';
 import type { Cause } from '../causes';
 import { isSameScene } from '../scene/sameScene';
+import { computeBlurDifference } from '../scene/subjectFocus';
 import type { Check, Shot } from '../shot';
 
 /** One hidden person in a group costs almost as much as a blink, and a frame without any face all its points. */
 const MIN_POINTS = 25;
 const MAX_POINTS = 100;
-/** Below these ratios to a frame that shows the person, the detector starts to lose small faces that are there. */
-const BLURRED_RATIO = 0.6;
-const DARK_RATIO = 0.5;
+/** Against a frame that shows the person: this log ratio of blur radii, or ratio of luma, can hide a small face. */
+const MIN_BLUR_DIFFERENCE = 0.35;
+const MAX_LUMA_RATIO = 0.5;
 
 /** A face that was lost to darkness or blur is reported as that, not as an absence. */
-function selectCause({ scene }: Shot, reference: Shot): Cause {
-  if (scene.exposure.mean < DARK_RATIO * reference.scene.exposure.mean) return 'face_light';
-  if (mean(scene.focus.sharpness) < BLURRED_RATIO * mean(reference.scene.focus.sharpness)) return 'face_soft';
+function selectCause(shot: Shot, reference: Shot): Cause {
+  const { exposure, focus } = shot.scene;
+  if (exposure.meanLuma < MAX_LUMA_RATIO * reference.scene.exposure.meanLuma) return 'face_light';
+  if (computeBlurDifference(shot, reference, focus.confidences) > MIN_BLUR_DIFFERENCE) return 'face_soft';
   return 'subject_missing';
 }
 

@@ -1,7 +1,8 @@
 import type { Point } from '../../geometry';
-import { dot, mean } from '../../numbers';
+import { mean } from '../../numbers';
 import type { Image } from '../image';
-import { cutWindow } from '../window';
+import type { Window } from '../window';
+import { computeGradientHistogram } from './gradients';
 import type { Head } from './head';
 import { patchAt } from './patches';
 
@@ -28,10 +29,7 @@ export interface Appearance {
   clothingColours: (Rgb | null)[];
 }
 
-const CELLS_PER_SIDE = 6;
-const CELL_SIDE = 5;
-const BIN_COUNT = 8;
-const CROP_SIDE = CELLS_PER_SIDE * CELL_SIDE + 2;
+const GRADIENT_GRID = { columnCount: 6, rowCount: 6 };
 
 /** In head coordinates: three on the crown, two where a fringe would be, and one where a beard would be. */
 const HAIR_PATCHES = [
@@ -53,33 +51,13 @@ const CLOTHING_PATCHES = [
 /** A prime, so that the samples of the photo's mean colour form no columns. */
 const PHOTO_SAMPLE_COUNT = 499;
 
-function computeGradientHistogram(image: Image, head: Head): Float32Array {
-  const window = {
-    centre: head.place(0, 0),
-    width: 2.6 * head.span,
-    height: 3 * head.span,
-    angle: head.angle,
-  };
-  const { rgb } = cutWindow(image, window, { width: CROP_SIDE, height: CROP_SIDE });
-  const histogram = new Float32Array(CELLS_PER_SIDE ** 2 * BIN_COUNT);
-  for (let y = 0; y < CROP_SIDE - 2; y++) {
-    for (let x = 0; x < CROP_SIDE - 2; x++) {
-      const greenIndex = ((y + 1) * CROP_SIDE + x + 1) * 3 + 1;
-      const gradientX = rgb[greenIndex + 3] - rgb[greenIndex - 3];
-      const gradientY = rgb[greenIndex + 3 * CROP_SIDE] - rgb[greenIndex - 3 * CROP_SIDE];
-      const bin = (Math.atan2(gradientY, gradientX) / (2 * Math.PI) + 1) * BIN_COUNT;
-      const cellOffset = (Math.floor(y / CELL_SIDE) * CELLS_PER_SIDE + Math.floor(x / CELL_SIDE)) * BIN_COUNT;
-      const magnitude = Math.sqrt(gradientX ** 2 + gradientY ** 2);
-      histogram[cellOffset + (Math.floor(bin) % BIN_COUNT)] += magnitude * (1 - (bin % 1));
-      histogram[cellOffset + (Math.floor(bin + 1) % BIN_COUNT)] += magnitude * (bin % 1);
-    }
-  }
-  const compressed = histogram.map(Math.sqrt);
-  const average = mean(compressed);
-  const centred = compressed.map((value) => value - average);
-  const norm = Math.sqrt(dot(centred, centred)) || 1;
-  return centred.map((value) => value / norm);
-}
+/** From the crown to the chin, with some hair on each side. */
+const getHeadWindow = (head: Head): Window => ({
+  centre: head.place(0, 0),
+  width: 2.6 * head.span,
+  height: 3 * head.span,
+  angle: head.angle,
+});
 
 function computeProportions(head: Head): FaceProportions {
   const [left, right] = head.frontal.sides;
@@ -112,7 +90,7 @@ export function measureAppearance(image: Image, head: Head, skinPixels: number[]
   };
   const neck = head.place(0, 1.4, 1);
   return {
-    gradients: computeGradientHistogram(image, head),
+    gradients: computeGradientHistogram(image, getHeadWindow(head), GRADIENT_GRID),
     proportions: computeProportions(head),
     skinRedness: Math.log(skinColour[0] / skinColour[1]),
     skinColour: toRelativeColour(skinColour, computeMeanColour(image, samplePhotoPixels(image))),
