@@ -30,10 +30,10 @@ void i18n.use(initReactI18next).init({
 /** Undefined until the first catalog is loaded. */
 export const useShownLanguage = create<Language | undefined>(() => undefined);
 
-/** Takes effect before it returns, since nothing is fetched. */
+/** Loads the catalog of `language` and switches to it synchronously. */
 export function showLanguage(language: Language): void {
   if (i18n.language === language) return;
-  i18n.addResourceBundle(language, NAMESPACE, (CATALOGS[language] ?? CATALOGS.en)?.());
+  i18n.addResourceBundle(language, NAMESPACE, CATALOGS[language]());
   void i18n.changeLanguage(language);
   useShownLanguage.setState(language);
 }
