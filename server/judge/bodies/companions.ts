@@ -9,7 +9,7 @@ const MIN_SIZE_RATIO = 0.78;
 /** In face widths: the largest gap between people who pose together. */
 const MAX_GAP = 2.5;
 /** From this many subjects, a group stands in rows, and its members' sizes differ. */
-const MIN_MULTI_ROW_COUNT = 4;
+const MIN_MULTI_ROW_COUNT = 5;
 /** A person box overlaps its position in a handheld retake by more than this. */
 const RETAKE_OVERLAP = 0.3;
 
@@ -24,8 +24,8 @@ const findBodyBox = (face: Face, shot: Shot): Box =>
 
 const computeFaceWidth = ({ people }: Shot) => median(people.subjects.map(({ face }) => face.box.width));
 
-/** Whether the figure's head is among the faces of a group that stands in rows. */
-function isInsideGroup({ box }: Figure, shot: Shot): boolean {
+/** Whether the top of `box`, a face or a body, is among the faces of a group that stands in rows. */
+export function isInsideGroup(box: Box, shot: Shot): boolean {
   const { subjects } = shot.people;
   const faceRegion = padded(
     boundsOf(subjects.flatMap(({ face }) => corners(face.box))),
@@ -55,12 +55,12 @@ export function isCompanion(figure: Figure, shot: Shot, retakes: Shot[]): boolea
       ({ person, face }) => shot.people.missing.includes(person) && isAtFigure(findBodyBox(face, frame)),
     ),
   );
-  const isTransient =
-    otherFrames.length > 0 &&
-    otherFrames.every(
-      (frame) =>
-        frame.people.subjects.length <= shot.people.subjects.length &&
-        !listPersonBoxes(frame).some(isAtFigure),
-    );
-  return isMissingSubject || isInsideGroup(figure, shot) || (isBesideSubjects(figure, shot) && !isTransient);
+  const framesWithoutFigure = otherFrames.filter(
+    (frame) =>
+      frame.people.subjects.length <= shot.people.subjects.length && !listPersonBoxes(frame).some(isAtFigure),
+  );
+  const isTransient = framesWithoutFigure.length > otherFrames.length / 2;
+  return (
+    isMissingSubject || isInsideGroup(figure.box, shot) || (isBesideSubjects(figure, shot) && !isTransient)
+  );
 }

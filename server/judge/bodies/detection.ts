@@ -22,14 +22,15 @@ export const selectStrongest = (detections: Detection[]): Detection | undefined 
   maxBy(detections, ({ evidence }) => evidence);
 
 /** Whether `evidence` reaches the threshold once it is smoothed with `retakeEvidence`, which includes it. */
-export const isConfirmed = (evidence: number, retakeEvidence: number[]): boolean =>
-  smoothAcrossRetakes(evidence, retakeEvidence, EVIDENCE_NOISE) >= EVIDENCE_THRESHOLD;
+export const isConfirmed = (evidence: number, retakeEvidence: number[], noise = EVIDENCE_NOISE): boolean =>
+  smoothAcrossRetakes(evidence, retakeEvidence, noise) >= EVIDENCE_THRESHOLD;
 
 /** Creates a check that runs `detectFlaw` on each subject and divides `points` among the confirmed ones. */
 export function createSubjectCheck(
   cause: Cause,
   points: number,
   detectFlaw: (subject: BodySubject, shot: Shot) => Detection | undefined,
+  noise?: number,
 ): Check {
   return (shot, set) => {
     const confirmed = listBodySubjects(shot).flatMap((subject) => {
@@ -39,7 +40,7 @@ export function createSubjectCheck(
         const sameSubject = frame === shot ? subject : findSameSubject(subject, frame);
         return sameSubject ? (detectFlaw(sameSubject, frame)?.evidence ?? 0) : [];
       });
-      return isConfirmed(detection.evidence, retakeEvidence)
+      return isConfirmed(detection.evidence, retakeEvidence, noise)
         ? { box: detection.box, person: subject.person }
         : [];
     });

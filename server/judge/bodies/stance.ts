@@ -1,4 +1,4 @@
-import { area, distance, intersection, midpoint, padded } from '../../geometry';
+import { area, centre, distance, intersection, midpoint, padded } from '../../geometry';
 import { ramp } from '../../numbers';
 import type { Skeleton } from '../../vision/bodies';
 import type { ObjectKind } from '../../vision/scene';
@@ -22,6 +22,12 @@ const SPORTS_EQUIPMENT: ObjectKind[] = [
 const MAX_SUBJECT_COUNT = 3;
 /** A face wider than this fraction of the photo is so near the lens that perspective hides the neck. */
 const CLOSE_UP_FRACTION = 0.4;
+/** Below this fraction, the neck is only a few pixels long. */
+const MIN_HEAD_FRACTION = 0.05;
+/** Below this, the pose model has confused the head and shoulders with a neighbour's. */
+const MIN_SKELETON_CONFIDENCE = 0.35;
+/** In face widths. People whose heads are this close lean towards each other on purpose. */
+const LEANING_DISTANCE = 1.7;
 /** Degrees. An upper arm above this lifts the shoulder with it. */
 const RAISED_ARM_ELEVATION = 80;
 /** In face widths: how far the nose is ahead of the shoulders in an upright profile. */
@@ -51,18 +57,36 @@ function isInAction({ box, head, sides }: Skeleton, { scene }: Shot): boolean {
   );
 }
 
+function isNeckMeasurable(
+  { head, confidence, sides: [left, right] }: Skeleton,
+  { width, height }: Shot,
+): boolean {
+  const headFraction = head.width / Math.min(width, height);
+  const isProfile = distance(left.shoulder, right.shoulder) < head.width;
+  return (
+    confidence >= MIN_SKELETON_CONFIDENCE &&
+    headFraction >= MIN_HEAD_FRACTION &&
+    headFraction < CLOSE_UP_FRACTION &&
+    (isProfile || areVisible(left.shoulder, right.shoulder)) &&
+    [left, right].some(({ shoulder, elbow }) => areVisible(shoulder, elbow))
+  );
+}
+
+function isPosingWithOthers({ head }: Skeleton, shot: Shot): boolean {
+  const subjects = listBodySubjects(shot);
+  const nearbyHeads = subjects.filter(
+    (subject) => distance(centre(subject.head), centre(head)) < LEANING_DISTANCE * head.width,
+  );
+  return subjects.length > MAX_SUBJECT_COUNT || nearbyHeads.length > 1;
+}
+
 /**
  * The height of the head above the shoulders in face widths, reduced by its forward offset: about 1 when
  * upright and under 0.5 when hunched. Undefined where the photo does not show the subject's resting posture.
  */
 export function computeUprightness({ skeleton }: BodySubject, shot: Shot): number | undefined {
-  const isMeasurable =
-    skeleton &&
-    skeleton.sides.some(({ shoulder, elbow }) => areVisible(shoulder, elbow)) &&
-    skeleton.head.width < CLOSE_UP_FRACTION * Math.min(shot.width, shot.height) &&
-    listBodySubjects(shot).length <= MAX_SUBJECT_COUNT &&
-    !isInAction(skeleton, shot);
-  if (!isMeasurable) return undefined;
+  if (!skeleton || !isNeckMeasurable(skeleton, shot)) return undefined;
+  if (isPosingWithOthers(skeleton, shot) || isInAction(skeleton, shot)) return undefined;
 
   const { nose, head } = skeleton;
   const shoulders = getMidpoint(skeleton, 'shoulder');

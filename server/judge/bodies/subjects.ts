@@ -1,4 +1,4 @@
-import { overlap, type Box } from '../../geometry';
+import { centre, distance, overlap, type Box } from '../../geometry';
 import type { Skeleton } from '../../vision/bodies';
 import type { Face } from '../../vision/faces';
 import type { Shot } from '../shot';
@@ -13,6 +13,10 @@ export interface BodySubject {
 
 /** A skeleton without a face is a subject when its head is at least this fraction of the largest head. */
 const MIN_HEAD_RATIO = 0.65;
+/** In head widths. Further than this from every subject with a face, it is a passer-by or a picture. */
+const MAX_GROUP_DISTANCE = 5;
+/** A covered face scores below this. It cannot be identified, so its owner is treated as faceless. */
+const MIN_VISIBLE_FACE_CONFIDENCE = 0.65;
 /** A skeleton that was decoded from a face has that face's box as its head. */
 const SAME_HEAD_OVERLAP = 0.5;
 /** A head moves by up to about half of its width between handheld frames. */
@@ -27,9 +31,22 @@ export function listBodySubjects({ people, faces, bodies }: Shot): BodySubject[]
     face,
     skeleton: bodies.skeletons.find(({ head }) => isSameHead(head, face.box)),
   }));
-  const faceless = bodies.skeletons.filter(({ head }) => !faces.some(({ box }) => isSameHead(head, box)));
+  const visibleFaces = faces.filter(
+    (face) =>
+      face.confidence >= MIN_VISIBLE_FACE_CONFIDENCE || subjects.some((subject) => subject.face === face),
+  );
+  const faceless = bodies.skeletons.filter(
+    ({ head }) => !visibleFaces.some(({ box }) => isSameHead(head, box)),
+  );
   const maxHeadWidth = Math.max(...[...subjects, ...faceless].map(({ head }) => head.width));
-  const facelessSubjects = faceless.filter(({ head }) => head.width >= MIN_HEAD_RATIO * maxHeadWidth);
+  const isWithGroup = (head: Box) =>
+    subjects.length === 0 ||
+    subjects.some(
+      (subject) => distance(centre(subject.head), centre(head)) <= MAX_GROUP_DISTANCE * maxHeadWidth,
+    );
+  const facelessSubjects = faceless.filter(
+    ({ head }) => head.width >= MIN_HEAD_RATIO * maxHeadWidth && isWithGroup(head),
+  );
   const person = facelessSubjects.length === 1 && people.missing.length === 1 ? people.missing[0] : undefined;
   return [...subjects, ...facelessSubjects.map((skeleton) => ({ head: skeleton.head, person, skeleton }))];
 }

@@ -1,3 +1,4 @@
+import { findClearerFrame, inheritFindings } from '../bodies/clearerFrame';
 import { checkClenchedHands, checkHandOverFace, checkSplayedHands } from '../flaws/awkwardHands';
 import { checkClutteredBackground } from '../flaws/clutteredBackground';
 import { checkCutFeet, checkCutHands } from '../flaws/croppedLimbs';
@@ -27,7 +28,10 @@ const CHECKS: Check[] = [
 
 const checkPoseAndBackground: Check = (shot, set) => {
   if (!showsPeople(shot)) return [];
-  return CHECKS.flatMap((check) => check(shot, set));
+  const clearerFrame = findClearerFrame(shot, set);
+  return CHECKS.flatMap((check) =>
+    clearerFrame ? inheritFindings(check, shot, clearerFrame, set) : check(shot, set),
+  );
 };
 
 export const BODY_CHECKS: Check[] = [checkPoseAndBackground];

@@ -1,4 +1,4 @@
-import { area, boxAround, distance, intersection, type Point } from '../../geometry';
+import { area, boxAround, centre, distance, intersection, type Point } from '../../geometry';
 import { ramp } from '../../numbers';
 import type { Hand, Side, Skeleton } from '../../vision/bodies';
 import { areVisible, computeElevation, extendForearm } from '../bodies/anatomy';
@@ -8,6 +8,8 @@ import type { Shot } from '../shot';
 
 const OVER_FACE_POINTS = 50;
 const FINGER_POINTS = 20;
+/** A hand really crosses a face between two frames of a burst, so only close evidence is smoothed. */
+const OVER_FACE_NOISE = 0.25;
 
 /** The hand model scores real hands above 0.9, and a face that it mistakes for a hand up to 0.8. */
 const HAND_CONFIDENCE: Range = [0.75, 0.92];
@@ -25,8 +27,8 @@ const PALM_TO_NOSE: Range = [0.5, 0.28];
 const MAX_WRIST_OFFSET = 0.6;
 /** Between the wrists. Below the range, the hands are clasped. */
 const WRIST_SEPARATION: Range = [1, 1.5];
-/** From the wrist to the hip or knee. Below the range, the hand rests there. */
-const WRIST_TO_BODY: Range = [0.8, 1.3];
+/** From the hand to the hip or knee. Below the range, it rests there. */
+const HAND_TO_BODY: Range = [0.8, 1.3];
 
 /** The largest object that a hand holds, in hand areas. A racket is about 15. */
 const MAX_HELD_AREA = 30;
@@ -82,6 +84,7 @@ export const checkHandOverFace = createSubjectCheck(
       ...bodies.hands.map((hand) => detectFingersOverFace(hand, subject)),
       ...(subject.skeleton ? detectPalmsOverFace(subject.skeleton) : []),
     ]),
+  OVER_FACE_NOISE,
 );
 
 const isHoldingObject = ({ box }: Hand, { scene }: Shot) =>
@@ -130,7 +133,10 @@ export const checkSplayedHands = createSubjectCheck('hand_splayed', FINGER_POINT
         ramp(Math.min(...hand.reach), ...STRAIGHT_REACH),
         ramp(hand.spread, ...SPLAYED_SPREAD),
         ramp(computeElevation(elbow, wrist), ...NON_WAVING_FOREARM),
-        ramp(Math.min(distance(wrist, hip), distance(wrist, knee)) / subject.head.width, ...WRIST_TO_BODY),
+        ramp(
+          Math.min(...[hip, knee].map((joint) => distance(joint, centre(hand.box)))) / subject.head.width,
+          ...HAND_TO_BODY,
+        ),
       ),
     })),
   ),

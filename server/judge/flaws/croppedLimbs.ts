@@ -18,6 +18,9 @@ const HAND_POINTS = 20;
 /** Larger groups are routinely framed through the shins or hands, so only a cut near the ankles counts there. */
 const MAX_PORTRAIT_SUBJECTS = 2;
 
+/** The pose model guesses a knee that is outside the frame with a confidence of up to about 0.3. */
+const KNEE_CONFIDENCE: Range = [0.25, 0.4];
+
 // Lengths are in torso lengths. In COCO's annotations a thigh or a shin is about 0.75, and a forearm 0.45.
 /** Leg length inside the frame. A cut above the knee is an ordinary portrait. */
 const PORTRAIT_LEG_LENGTH: Range = [0.58, 0.78];
@@ -51,6 +54,7 @@ function detectCutFoot({ hip, knee, ankle }: Side, skeleton: Skeleton, shot: Sho
   const legLength = (distance(hip, knee) + computeEdgeDistance(knee, shot)) / torsoLength;
   const isGroup = listBodySubjects(shot).length > MAX_PORTRAIT_SUBJECTS;
   const evidence = Math.min(
+    ramp(knee.confidence, ...KNEE_CONFIDENCE),
     ramp(legLength, ...(isGroup ? GROUP_LEG_LENGTH : PORTRAIT_LEG_LENGTH)),
     ramp(distance(lowestJoint, exit) / torsoLength, ...(areVisible(ankle) ? ANKLE_TO_EDGE : KNEE_TO_EDGE)),
   );

@@ -9,7 +9,11 @@ import { isSameHead, listBodySubjects } from '../bodies/subjects';
 const POINTS = 32;
 
 /** `Protrusion.strength`. Window bars and picture frames in ordinary rooms stay below the midpoints. */
-const STRENGTH: Record<Protrusion['kind'], Range> = { pole: [12, 32], plant: [0.2, 0.5] };
+const STRENGTH: Record<Protrusion['kind'], Range> = {
+  shortPole: [18, 38],
+  tallPole: [36, 60],
+  plant: [0.15, 0.45],
+};
 /** Something always lines up with a row of heads, so the strength is divided by the heads in excess of one. */
 const computeGroupDivisor = (subjectCount: number) => Math.max(1, subjectCount - 1);
 

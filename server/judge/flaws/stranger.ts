@@ -3,7 +3,7 @@ import { ramp } from '../../numbers';
 import type { Figure } from '../../vision/bodies';
 import type { Face } from '../../vision/faces';
 import type { ObjectKind } from '../../vision/scene';
-import { isCompanion } from '../bodies/companions';
+import { isCompanion, isInsideGroup } from '../bodies/companions';
 import {
   EVIDENCE_THRESHOLD,
   isConfirmed,
@@ -26,7 +26,7 @@ const FACE_SIZE: Range = [0.015, 0.03];
 /** The face detector's false positives on machinery and foliage score below this range. */
 const FACE_CONFIDENCE: Range = [0.55, 0.75];
 /** The sum of the object detector's and the pose model's confidence. Coats and shadows convince only the first. */
-const BODY_CONFIDENCE: Range = [0.55, 0.75];
+const BODY_CONFIDENCE: Range = [0.52, 0.72];
 /** `Figure.crispness`. A person who is defocused beyond this does not draw attention. */
 const BODY_SHARPNESS: Range = [0.2, 0.35];
 
@@ -35,10 +35,11 @@ const MIN_FRACTION_IN_DISPLAY = 0.8;
 
 const computeRelativeSize = (box: Box, shot: Shot) => Math.sqrt(area(box) / area(shot));
 
-/** Whether the figure is on a display, or has a face that was classified as a poster's or a statue's. */
+/** Whether the figure is on a display, hangs above the subjects' heads, or has a poster's or a statue's face. */
 function isDepiction({ box }: Figure, { faces, people, scene }: Shot): boolean {
   const realFaces = [...people.bystanders, ...people.subjects.map(({ face }) => face)];
   return (
+    people.subjects.every(({ face }) => box.y + box.height < face.box.y - face.box.height) ||
     faces.some((face) => !realFaces.includes(face) && contains(box, centre(face.box))) ||
     scene.objects.some(
       (object) => DISPLAYS.includes(object.kind) && shareInside(box, object.box) > MIN_FRACTION_IN_DISPLAY,
@@ -66,7 +67,9 @@ const detectByBody = ({ box, confidence, skeleton, crispness }: Figure, shot: Sh
 /** One detection per person: the body where one was detected, otherwise the face. */
 function detectStrangers(shot: Shot, retakes: Shot[]): Detection[] {
   if (shot.people.subjects.length === 0) return [];
-  const faces = shot.people.bystanders.map((face) => detectByFace(face, shot));
+  const faces = shot.people.bystanders
+    .filter(({ box }) => !isInsideGroup(box, shot))
+    .map((face) => detectByFace(face, shot));
   const bodies = shot.bodies.figures.flatMap((figure) => {
     const face = faces.find(({ box }) => contains(figure.box, centre(box)));
     if (!face && (isDepiction(figure, shot) || isCompanion(figure, shot, retakes))) return [];

@@ -31,7 +31,7 @@ export interface Hand {
 
 /** A background object that meets the top of a head. */
 export interface Protrusion {
-  kind: 'pole' | 'plant';
+  kind: 'shortPole' | 'tallPole' | 'plant';
   head: Box;
   box: Box;
   /** For a pole, its contrast in excess of the background's, in levels. For a plant, the fraction of `box` it covers. */

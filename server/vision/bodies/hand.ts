@@ -14,14 +14,14 @@ const WRIST = 0;
 const KNUCKLES = [5, 9, 13, 17];
 const TO_TIP = 3;
 
-/** A square in which a hand may be, with its fingers pointing along `heading`, in radians. */
-export interface HandPlace {
+/** A square crop for the hand model. `heading` is the direction of the fingers, in radians. */
+export interface HandWindow {
   centre: Point;
   side: number;
   heading: number;
 }
 
-export async function readHand(photo: Pixels, { centre, side, heading }: HandPlace): Promise<Hand> {
+export async function readHand(photo: Pixels, { centre, side, heading }: HandWindow): Promise<Hand> {
   const window = { centre, width: side, height: side, angle: heading + Math.PI / 2 };
   const { points: flat, presence, shape } = await model.run(cutWindow(photo, window, SIZE));
   const place = toPhoto(window, SIZE);

@@ -2,90 +2,112 @@ import { centre, distance, suppressOverlaps, type Point } from '../../geometry';
 import type { Face } from '../faces';
 import type { Pixels } from '../image';
 import type { Hand, Side, Skeleton } from './body';
-import { readHand, type HandPlace } from './hand';
+import { readHand, type HandWindow } from './hand';
 
-/** Each look costs about 6 ms. */
-const MAX_LOOKS = 2;
-/** In faces. A hand is about one long; the model found most with this window, centred this far past the wrist. */
-const WINDOW = 1.7;
+/** Each window costs one run of the hand model, about 5 ms. */
+const MAX_WINDOW_COUNT = 2;
+/** In face widths. A hand is about one long, and the model expects a margin around it. */
+const WINDOW_SIDE = 1.7;
 const WRIST_TO_PALM = 0.45;
-/** In faces. Fingers can reach the nose from a wrist this near. */
-const FACE_REACH = 1.35;
-/** Near a face even a faint wrist is worth a look; elsewhere it must be plain. */
-const FAINT_WRIST = 0.1;
-const PLAIN_WRIST = 0.35;
-/** The face finder is surer than this of a face with nothing in front of it. */
-const UNCOVERED_FACE = 0.86;
-/** In pixels. Beside a smaller face a finger is under three pixels wide. */
-const MIN_FACE = 32;
-/** In a larger group, no one looks at fingers. */
-const MAX_PEOPLE_FOR_FINGERS = 2;
-/** Between these the model has seen a part of a hand, and a second look, centred on it, settles the matter. */
-const GLIMPSE = 0.2;
-const CERTAIN = 0.9;
-const PRESENT = 0.6;
+/** In face widths. Fingers can reach the nose from a wrist this near. */
+const MAX_WRIST_TO_NOSE = 1.35;
+/** A hand on the face often hides its own wrist, so a low wrist confidence is accepted there. */
+const MIN_RAISED_WRIST_CONFIDENCE = 0.1;
+const MIN_LOWERED_WRIST_CONFIDENCE = 0.35;
+/** The face detector scores a partly covered face below this. */
+const MAX_COVERED_FACE_CONFIDENCE = 0.82;
+/** In pixels. Beside a smaller face, a finger is under three pixels wide. */
+const MIN_FACE_WIDTH = 32;
+/** In a larger group, only hands near a face are examined. */
+const MAX_PORTRAIT_PEOPLE = 2;
+/** Between these confidences the window holds part of a hand, so the model runs again, centred on it. */
+const PARTIAL_CONFIDENCE = 0.2;
+const FULL_CONFIDENCE = 0.9;
+/** Most results below this are not hands. */
+const MIN_CONFIDENCE = 0.6;
+/** Two results that overlap by more than this are the same hand. */
+const MAX_OVERLAP = 0.4;
+const MIDDLE_KNUCKLE_INDEX = 9;
 
-const headingOf = (from: Point, to: Point) => Math.atan2(to.y - from.y, to.x - from.x);
-
-function pastWrist({ head }: Skeleton, { elbow, wrist }: Side): HandPlace {
-  const heading = headingOf(elbow, wrist);
-  const ahead = WRIST_TO_PALM * head.width;
-  const palm = { x: wrist.x + Math.cos(heading) * ahead, y: wrist.y + Math.sin(heading) * ahead };
-  return { centre: palm, side: WINDOW * head.width, heading };
+interface Arm extends Side {
+  skeleton: Skeleton;
 }
 
-/** Where a hand could spoil the photo, worst first. A raised hand away from the face is a gesture, and is left alone. */
-function placesToLook(skeletons: Skeleton[], faces: Face[]): HandPlace[] {
-  const arms = skeletons
-    .filter(({ head }) => head.width >= MIN_FACE)
-    .flatMap((skeleton) =>
-      skeleton.sides.map((side) => ({
-        ...side,
-        place: pastWrist(skeleton, side),
-        fromNose: distance(side.wrist, skeleton.nose) / skeleton.head.width,
-      })),
-    )
-    .sort((a, b) => a.fromNose - b.fromNose);
-  const atFaces = arms
-    .filter(
-      ({ wrist, elbow, fromNose }) =>
-        wrist.confidence >= FAINT_WRIST && fromNose <= FACE_REACH && wrist.y < elbow.y,
-    )
-    .map(({ place }) => place)
-    // The pose model often puts both wrists on the one hand that it sees.
-    .filter(
-      (place, i, all) =>
-        !all.slice(0, i).some((other) => distance(other.centre, place.centre) < place.side / 5),
-    );
-  if (Math.max(faces.length, skeletons.length) > MAX_PEOPLE_FOR_FINGERS) return atFaces;
+const computeHeading = (start: Point, end: Point) => Math.atan2(end.y - start.y, end.x - start.x);
 
-  const overMouths = faces
-    .filter(({ box, confidence }) => box.width >= MIN_FACE && confidence < UNCOVERED_FACE)
-    .map(({ box, points }) => ({ centre: points.mouth, side: WINDOW * box.width, heading: -Math.PI / 2 }));
-  const lowered = arms
-    .filter(
-      ({ wrist, shoulder, fromNose }) =>
-        wrist.confidence >= PLAIN_WRIST && fromNose > FACE_REACH && wrist.y > shoulder.y,
-    )
-    .sort((a, b) => b.wrist.confidence - a.wrist.confidence);
-  return [...atFaces, ...overMouths, ...lowered.map(({ place }) => place)];
+const computeNoseDistance = ({ wrist, skeleton }: Arm) =>
+  distance(wrist, skeleton.nose) / skeleton.head.width;
+
+const isRaisedToFace = (arm: Arm) =>
+  arm.wrist.confidence >= MIN_RAISED_WRIST_CONFIDENCE &&
+  arm.wrist.y < arm.elbow.y &&
+  computeNoseDistance(arm) <= MAX_WRIST_TO_NOSE;
+
+/** A raised hand is a gesture, and a hand in front of the torso is folded or holds something. */
+function isBesideTorso({ wrist, shoulder, skeleton }: Arm): boolean {
+  const [left, right] = skeleton.sides.map(({ hip }) => wrist.x - hip.x);
+  return (
+    wrist.confidence >= MIN_LOWERED_WRIST_CONFIDENCE &&
+    wrist.y > shoulder.y &&
+    Math.sign(left) === Math.sign(right)
+  );
+}
+
+function createWristWindow({ elbow, wrist, skeleton: { head } }: Arm): HandWindow {
+  const heading = computeHeading(elbow, wrist);
+  const offset = WRIST_TO_PALM * head.width;
+  const palm = { x: wrist.x + Math.cos(heading) * offset, y: wrist.y + Math.sin(heading) * offset };
+  return { centre: palm, side: WINDOW_SIDE * head.width, heading };
+}
+
+/** The windows in which a hand could be a flaw, in order of severity. */
+function listWindows(skeletons: Skeleton[], faces: Face[]): HandWindow[] {
+  const arms = skeletons
+    .filter(({ head }) => head.width >= MIN_FACE_WIDTH)
+    .flatMap((skeleton) => skeleton.sides.map((side) => ({ ...side, skeleton })))
+    .sort((first, second) => computeNoseDistance(first) - computeNoseDistance(second));
+  const windows = arms.filter(isRaisedToFace).map(createWristWindow);
+  if (Math.max(faces.length, skeletons.length) <= MAX_PORTRAIT_PEOPLE) {
+    windows.push(
+      ...faces
+        .filter(
+          ({ box, confidence }) => box.width >= MIN_FACE_WIDTH && confidence < MAX_COVERED_FACE_CONFIDENCE,
+        )
+        .map(({ box, points }) => ({
+          centre: points.mouth,
+          side: WINDOW_SIDE * box.width,
+          heading: -Math.PI / 2,
+        })),
+      ...arms.filter(isBesideTorso).map(createWristWindow),
+    );
+  }
+  // The pose model often locates both wrists on the one visible hand.
+  return windows.filter(
+    (window, index) =>
+      !windows.slice(0, index).some((earlier) => distance(earlier.centre, window.centre) < window.side / 5),
+  );
+}
+
+async function detectHand(photo: Pixels, window: HandWindow): Promise<Hand> {
+  const hand = await readHand(photo, window);
+  const isPartial = hand.confidence >= PARTIAL_CONFIDENCE && hand.confidence < FULL_CONFIDENCE;
+  const isRaised = Math.sin(window.heading) < 0;
+  if (!isPartial || !isRaised) return hand;
+  const refined = await readHand(photo, {
+    centre: centre(hand.box),
+    side: Math.max(window.side / 2, 2 * hand.box.width, 2 * hand.box.height),
+    heading: computeHeading(hand.points[0], hand.points[MIDDLE_KNUCKLE_INDEX]),
+  });
+  return refined.confidence > hand.confidence ? refined : hand;
 }
 
 export async function findHands(photo: Pixels, skeletons: Skeleton[], faces: Face[]): Promise<Hand[]> {
   const hands: Hand[] = [];
-  for (const place of placesToLook(skeletons, faces).slice(0, MAX_LOOKS)) {
-    let hand = await readHand(photo, place);
-    if (hand.confidence >= GLIMPSE && hand.confidence < CERTAIN && Math.sin(place.heading) < 0) {
-      const { box, points } = hand;
-      const side = Math.max(place.side / 2, 2 * box.width, 2 * box.height);
-      const again = await readHand(photo, {
-        centre: centre(box),
-        side,
-        heading: headingOf(points[0], points[9]),
-      });
-      if (again.confidence > hand.confidence) hand = again;
-    }
-    if (hand.confidence >= PRESENT) hands.push(hand);
+  for (const window of listWindows(skeletons, faces).slice(0, MAX_WINDOW_COUNT)) {
+    hands.push(await detectHand(photo, window));
   }
-  return suppressOverlaps(hands, 0.4);
+  return suppressOverlaps(
+    hands.filter(({ confidence }) => confidence >= MIN_CONFIDENCE),
+    MAX_OVERLAP,
+  );
 }

@@ -1,4 +1,4 @@
-import { clamp, dot, maxBy, mean, median } from '../../numbers';
+import { clamp, dot, mean, median } from '../../numbers';
 import type { Pixels } from '../image';
 
 /** The strip is averaged into this many horizontal slices, and a pole's edges must appear in each. */
@@ -11,17 +11,34 @@ const EDGE_MARGIN = 3;
 const CHROMA_WEIGHT = 2;
 /** A colour counts as part of the background when it occurs in at least this many columns. */
 const MIN_BACKGROUND_COLUMNS = 3;
+/** Only the strongest bands are compared with the background. One pole yields several, at adjacent slants. */
+const MAX_BAND_COUNT = 4;
 
 type Colour = number[];
-/** For each slice, the mean colour of each column. */
-type Profile = Colour[][];
+/** For each slice, the mean red, green and blue of each column. */
+type Profile = Float32Array[];
 
 interface Edge {
   column: number;
   /** The colour change across the edge, as a unit vector. */
   direction: Colour;
-  /** The size of that change in the slice where it is smallest, in levels. */
+  /** The size of that change in the slices where it is smallest, in levels. */
   strength: number;
+}
+
+interface Band {
+  left: number;
+  right: number;
+  /** The strength of its weaker edge. */
+  strength: number;
+}
+
+interface PoleSearch {
+  slants: number[];
+  /** A pole's base must be centred within `maxOffset` columns of `centreColumn`. */
+  centreColumn: number;
+  maxOffset: number;
+  maxWidth: number;
 }
 
 export interface Pole {
@@ -48,49 +65,78 @@ function computeColourDistance(first: Colour, second: Colour): number {
 /** Averages along lines of the given `slant`, which preserves poles of that slant and smooths texture. */
 function computeProfile({ rgb, width, height }: Pixels, slant: number): Profile {
   const rowCount = height / SLICE_COUNT;
-  return Array.from({ length: SLICE_COUNT }, (_, slice) => {
-    const colours: Colour[] = [];
+  const profile = Array.from({ length: SLICE_COUNT }, () => new Float32Array(3 * width));
+  for (let row = 0; row < height; row++) {
+    const slice = profile[Math.floor(row / rowCount)];
+    const shift = Math.round((height - 1 - row) * slant);
     for (let column = 0; column < width; column++) {
-      const colour = [0, 0, 0];
-      for (let row = slice * rowCount; row < (slice + 1) * rowCount; row++) {
-        const x = clamp(column + Math.round((height - 1 - row) * slant), 0, width - 1);
-        for (let channel = 0; channel < 3; channel++)
-          colour[channel] += rgb[3 * (row * width + x) + channel] / rowCount;
-      }
-      colours.push(colour);
+      const offset = 3 * (row * width + clamp(column + shift, 0, width - 1));
+      for (let channel = 0; channel < 3; channel++)
+        slice[3 * column + channel] += rgb[offset + channel] / rowCount;
     }
-    return colours;
-  });
+  }
+  return profile;
 }
+
+const getColour = (slice: Float32Array, column: number): Colour => [
+  slice[3 * column],
+  slice[3 * column + 1],
+  slice[3 * column + 2],
+];
 
 function measureEdge(profile: Profile, column: number): Edge {
-  const changes = profile.map((colours) =>
-    colours[column + 1].map((level, channel) => level - colours[column - 1][channel]),
-  );
-  const meanChange = [0, 1, 2].map((channel) => mean(changes.map((change) => change[channel])));
-  const direction = meanChange.map((change) => change / (Math.hypot(...meanChange) || 1));
-  return {
-    column,
-    direction,
-    strength: Math.min(...changes.map((change) => dot(change, direction))) / Math.sqrt(3),
-  };
+  const [before, after] = [3 * (column - 1), 3 * (column + 1)];
+  const direction = [0, 0, 0];
+  for (const slice of profile) {
+    for (let channel = 0; channel < 3; channel++)
+      direction[channel] += slice[after + channel] - slice[before + channel];
+  }
+  const norm = Math.sqrt(dot(direction, direction)) || 1;
+  for (let channel = 0; channel < 3; channel++) direction[channel] /= norm;
+
+  const changes = profile.map((slice) => {
+    let change = 0;
+    for (let channel = 0; channel < 3; channel++)
+      change += (slice[after + channel] - slice[before + channel]) * direction[channel];
+    return Math.abs(change);
+  });
+  // Two slices are averaged because the background can match the pole's colour in one.
+  const [weakest, secondWeakest] = changes.sort((first, second) => first - second);
+  return { column, direction, strength: (weakest + secondWeakest) / 2 / Math.sqrt(3) };
 }
 
-function findEdges(profile: Profile, firstColumn: number, lastColumn: number): Edge[] {
-  const edges = [...profile[0].keys()]
-    .slice(1, -1)
-    .filter((column) => column >= firstColumn && column <= lastColumn)
-    .map((column) => measureEdge(profile, column));
-  return edges.filter(
+/** Pairs of edges in which the second reverses the colour change of the first. */
+function findBands(profile: Profile, { centreColumn, maxOffset, maxWidth }: PoleSearch): Band[] {
+  const radius = maxOffset + maxWidth / 2 + 1;
+  const lastColumn = Math.min(profile[0].length / 3 - 1 - EDGE_MARGIN, centreColumn + radius);
+  const candidates: Edge[] = [];
+  for (let column = Math.max(EDGE_MARGIN, Math.ceil(centreColumn - radius)); column <= lastColumn; column++) {
+    candidates.push(measureEdge(profile, column));
+  }
+  const edges = candidates.filter(
     ({ strength }, index) =>
       strength >= MIN_EDGE_STRENGTH &&
-      strength > edges[index - 1]?.strength &&
-      strength >= edges[index + 1]?.strength,
+      strength > candidates[index - 1]?.strength &&
+      strength >= candidates[index + 1]?.strength,
   );
+  return edges
+    .flatMap((left, index) =>
+      edges.slice(index + 1).map((right) => ({
+        left: left.column,
+        right: right.column,
+        strength: Math.min(left.strength, right.strength) * -dot(left.direction, right.direction),
+      })),
+    )
+    .filter(
+      ({ left, right }) =>
+        right - left <= maxWidth && Math.abs((left + right + 1) / 2 - centreColumn) <= maxOffset,
+    )
+    .filter(({ strength }) => strength >= MIN_EDGE_STRENGTH);
 }
 
-/** Compares the columns from `left` to `right` of one slice with its other columns. */
-function compareWithBackground(colours: Colour[], left: number, right: number) {
+/** Compares a band's columns with the other columns of `slice`. */
+function compareWithBackground(slice: Float32Array, { left, right }: Band) {
+  const colours = Array.from({ length: slice.length / 3 }, (_, column) => getColour(slice, column));
   const background = colours.filter(
     (_, column) => column <= left - EDGE_MARGIN || column >= right + EDGE_MARGIN,
   );
@@ -107,39 +153,22 @@ function compareWithBackground(colours: Colour[], left: number, right: number) {
   };
 }
 
-interface PoleSearch {
-  slant: number;
-  /** A pole's base must be centred within `maxOffset` columns of `centreColumn`. */
-  centreColumn: number;
-  maxOffset: number;
-  maxWidth: number;
-}
-
-/** Finds pairs of straight, opposite edges that span `strip`, whose height must be a multiple of `SLICE_COUNT`. */
-export function findPoles(strip: Pixels, { slant, centreColumn, maxOffset, maxWidth }: PoleSearch): Pole[] {
-  const profile = computeProfile(strip, slant);
-  const radius = maxOffset + maxWidth / 2 + 1;
-  const edges = findEdges(
-    profile,
-    Math.max(EDGE_MARGIN, centreColumn - radius),
-    Math.min(strip.width - 1 - EDGE_MARGIN, centreColumn + radius),
-  );
-  return edges.flatMap((leftEdge, index) =>
-    edges.slice(index + 1).flatMap((rightEdge) => {
-      const [left, right] = [leftEdge.column, rightEdge.column];
-      const edgeStrength =
-        Math.min(leftEdge.strength, rightEdge.strength) * -dot(leftEdge.direction, rightEdge.direction);
-      const offset = Math.abs((left + right + 1) / 2 - centreColumn);
-      if (edgeStrength < MIN_EDGE_STRENGTH || right - left > maxWidth || offset > maxOffset) return [];
-      const slices = profile.map((colours) => compareWithBackground(colours, left, right));
-      return {
-        left,
-        right,
-        slant,
-        contrast: Math.sqrt(edgeStrength * median(slices.map(({ distinctness }) => distinctness))),
-        backgroundVariation: mean(slices.map(({ variation }) => variation)),
-        sideDifference: mean(slices.map(({ sideDifference }) => sideDifference)),
-      };
-    }),
-  );
+/** Finds straight bands that span `strip`, whose height must be a multiple of `SLICE_COUNT`. */
+export function findPoles(strip: Pixels, search: PoleSearch): Pole[] {
+  const candidates = search.slants.flatMap((slant) => {
+    const profile = computeProfile(strip, slant);
+    return findBands(profile, search).map((band) => ({ band, slant, profile }));
+  });
+  candidates.sort((first, second) => second.band.strength - first.band.strength);
+  return candidates.slice(0, MAX_BAND_COUNT).map(({ band, slant, profile }) => {
+    const slices = profile.map((slice) => compareWithBackground(slice, band));
+    return {
+      left: band.left,
+      right: band.right,
+      slant,
+      contrast: Math.sqrt(band.strength * median(slices.map(({ distinctness }) => distinctness))),
+      backgroundVariation: median(slices.map(({ variation }) => variation)),
+      sideDifference: median(slices.map(({ sideDifference }) => sideDifference)),
+    };
+  });
 }

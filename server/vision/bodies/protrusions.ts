@@ -13,10 +13,10 @@ const MAX_CROWN_HEIGHT = 1.3;
 const MASK_STEP = 0.05;
 /** Stray hair reaches about this far above the person mask. */
 const HAIR_MARGIN = 0.12;
-/** The strip that is examined above a head. It is lower where the frame ends, down to `MIN_STRIP_HEIGHT`. */
+/** The strips that are examined above a head. Each ends at the top of the frame if that is lower than `max`. */
 const STRIP_HALF_WIDTH = 2;
-const STRIP_HEIGHT = 0.65;
-const MIN_STRIP_HEIGHT = 0.1;
+const SHORT_STRIP_HEIGHT = { min: 0.1, max: 0.65 };
+const TALL_STRIP_HEIGHT = { min: 1.1, max: 1.8 };
 /** Anything wider looks like a wall, and anything further off centre does not appear attached. */
 const MAX_POLE_WIDTH = 0.8;
 const MAX_POLE_OFFSET = 0.35;
@@ -28,9 +28,11 @@ const COLUMNS_PER_FACE = 24;
 const ROW_COUNT = 16;
 /** Horizontal over vertical distance. A pole leans by up to 17° in a handheld photo. */
 const SLANTS = [0, -0.1, 0.1, -0.2, 0.2, -0.3, 0.3];
-/** How much background variation masks a pole, in a strip of full height and in the lowest one. */
+/** How much background variation masks a short pole, and how much more when the frame shows little of it. */
 const VARIATION_WEIGHT = 0.4;
 const LOW_STRIP_VARIATION_WEIGHT = 2;
+/** A tall pole is conspicuous on any background, so only a large difference between its sides discounts it. */
+const TALL_SIDE_WEIGHT = 0.2;
 /** In foliage, green exceeds red and blue by at least this many levels. */
 const MIN_GREEN_EXCESS = 12;
 /** The fraction of the strip at each end that represents the general background. */
@@ -57,13 +59,18 @@ function findCrown(head: Box, silhouette: Silhouette): Point | undefined {
   return undefined;
 }
 
-function extractStrip(photo: Pixels, head: Box, crown: Point): Strip | undefined {
+function extractStrip(
+  photo: Pixels,
+  head: Box,
+  crown: Point,
+  height: { min: number; max: number },
+): Strip | undefined {
   const bottom = crown.y - HAIR_MARGIN * head.height;
-  if (bottom < MIN_STRIP_HEIGHT * head.height) return undefined;
+  if (bottom < height.min * head.height) return undefined;
   const box = boundsOf([
     {
       x: Math.max(0, crown.x - STRIP_HALF_WIDTH * head.width),
-      y: Math.max(0, bottom - STRIP_HEIGHT * head.height),
+      y: Math.max(0, bottom - height.max * head.height),
     },
     { x: Math.min(photo.width, crown.x + STRIP_HALF_WIDTH * head.width), y: bottom },
   ]);
@@ -76,20 +83,35 @@ function extractStrip(photo: Pixels, head: Box, crown: Point): Strip | undefined
   };
 }
 
-function detectPole({ pixels, box, centreColumn }: Strip, head: Box): Protrusion | undefined {
-  const stripHeight = box.height / head.height;
-  const variationWeight =
-    VARIATION_WEIGHT + LOW_STRIP_VARIATION_WEIGHT * ramp(stripHeight, STRIP_HEIGHT, MIN_STRIP_HEIGHT);
-  const computeSalience = (pole: Pole) =>
-    pole.contrast - variationWeight * pole.backgroundVariation - pole.sideDifference;
-  const poles = SLANTS.flatMap((slant) =>
-    findPoles(pixels, {
-      slant: (slant * stripHeight * COLUMNS_PER_FACE) / ROW_COUNT,
-      centreColumn,
-      maxOffset: MAX_POLE_OFFSET * COLUMNS_PER_FACE,
-      maxWidth: MAX_POLE_WIDTH * COLUMNS_PER_FACE,
-    }),
+function computeShortPoleSalience(
+  { contrast, backgroundVariation, sideDifference }: Pole,
+  stripHeight: number,
+): number {
+  const truncation = ramp(stripHeight, SHORT_STRIP_HEIGHT.max, SHORT_STRIP_HEIGHT.min);
+  return (
+    contrast -
+    (VARIATION_WEIGHT + LOW_STRIP_VARIATION_WEIGHT * truncation) * backgroundVariation -
+    sideDifference
   );
+}
+
+const computeTallPoleSalience = ({ contrast, sideDifference }: Pole) =>
+  contrast - TALL_SIDE_WEIGHT * sideDifference;
+
+function detectPole(
+  kind: 'shortPole' | 'tallPole',
+  { pixels, box, centreColumn }: Strip,
+  head: Box,
+): Protrusion | undefined {
+  const stripHeight = box.height / head.height;
+  const computeSalience = (pole: Pole) =>
+    kind === 'tallPole' ? computeTallPoleSalience(pole) : computeShortPoleSalience(pole, stripHeight);
+  const poles = findPoles(pixels, {
+    slants: SLANTS.map((slant) => (slant * stripHeight * COLUMNS_PER_FACE) / ROW_COUNT),
+    centreColumn,
+    maxOffset: MAX_POLE_OFFSET * COLUMNS_PER_FACE,
+    maxWidth: MAX_POLE_WIDTH * COLUMNS_PER_FACE,
+  });
   const pole = maxBy(poles, computeSalience);
   if (!pole) return undefined;
   const mapToPhoto = toPhoto({ ...box, centre: centre(box) }, pixels);
@@ -97,7 +119,7 @@ function detectPole({ pixels, box, centreColumn }: Strip, head: Box): Protrusion
     mapToPhoto(x, ROW_COUNT),
     mapToPhoto(x + pole.slant * ROW_COUNT, 0),
   ]);
-  return { kind: 'pole', head, box: boundsOf(outline), strength: computeSalience(pole) };
+  return { kind, head, box: boundsOf(outline), strength: computeSalience(pole) };
 }
 
 function computeFoliageFraction(
@@ -134,9 +156,13 @@ function detectPlant({ pixels, box, centreColumn }: Strip, head: Box): Protrusio
 /** Background objects that meet the top of `head`. */
 export function detectProtrusions(photo: Pixels, head: Box, silhouette: Silhouette): Protrusion[] {
   const crown = findCrown(head, silhouette);
-  const strip = crown && extractStrip(photo, head, crown);
-  if (!strip) return [];
-  return [detectPole(strip, head) ?? [], detectPlant(strip, head)]
-    .flat()
-    .filter(({ strength }) => strength > 0);
+  if (!crown) return [];
+  const shortStrip = extractStrip(photo, head, crown, SHORT_STRIP_HEIGHT);
+  const tallStrip = extractStrip(photo, head, crown, TALL_STRIP_HEIGHT);
+  const protrusions = [
+    shortStrip && detectPole('shortPole', shortStrip, head),
+    tallStrip && detectPole('tallPole', tallStrip, head),
+    shortStrip && detectPlant(shortStrip, head),
+  ];
+  return protrusions.filter((protrusion) => protrusion !== undefined).filter(({ strength }) => strength > 0);
 }

@@ -1,0 +1,61 @@
+import { frameOf, type Box } from '../../geometry';
+import { clamp, dot, maxBy, mean, sum } from '../../numbers';
+import { getGridSide } from '../../vision/scene/squareGrid';
+import { alignPhotos } from '../scene/alignment';
+import { warpGrid } from '../scene/transform';
+import type { Check, Finding, Shot } from '../shot';
+
+/** Face clarity differs by more than this only when one frame is blurred or dark. */
+const MIN_CLARITY_GAIN = 0.1;
+/** A blurred or darkened copy correlates with its source above this, and a region whose content changed below it. */
+const MIN_CORRELATION = 0.75;
+
+/** 2 for sharp, well-lit faces, and 0 where no face was detected. */
+const computeClarity = ({ people }: Shot) =>
+  mean(people.subjects.map(({ face }) => face.sharpness + 1 - face.light.underlit));
+
+const sumPoints = (findings: Finding[]) => sum(findings.map(({ points }) => points));
+
+/** The correlation of the aligned fingerprints inside `box` of `frame`. Blur and exposure barely affect it. */
+function correlateBox(frame: Shot, other: Shot, box: Box): number {
+  const grid = frame.scene.fingerprint.fine;
+  const otherGrid = warpGrid(other.scene.fingerprint.fine, alignPhotos(frame, other));
+  const side = getGridSide(grid);
+  const toCell = (fraction: number) => clamp(Math.floor(fraction * side), 0, side - 1);
+  const values: number[] = [];
+  const otherValues: number[] = [];
+  for (let row = toCell(box.y / frame.height); row <= toCell((box.y + box.height) / frame.height); row++) {
+    for (
+      let column = toCell(box.x / frame.width);
+      column <= toCell((box.x + box.width) / frame.width);
+      column++
+    ) {
+      values.push(grid[row * side + column]);
+      // Cells outside `other` are NaN.
+      otherValues.push(otherGrid[row * side + column] || 0);
+    }
+  }
+  const norm = Math.sqrt(dot(values, values) * dot(otherValues, otherValues));
+  return norm && dot(values, otherValues) / norm;
+}
+
+/** For a blurred or dark `shot`, the most similar frame that shows the same view more clearly. */
+export function findClearerFrame(shot: Shot, set: Shot[]): Shot | undefined {
+  const candidates = set
+    .filter((frame) => computeClarity(frame) - computeClarity(shot) > MIN_CLARITY_GAIN)
+    .map((frame) => ({ frame, correlation: correlateBox(frame, shot, frameOf(frame)) }))
+    .filter(({ correlation }) => correlation >= MIN_CORRELATION);
+  return maxBy(candidates, ({ correlation }) => correlation)?.frame;
+}
+
+/**
+ * Blur and darkness hide a flaw from the models without removing it. Returns the findings of `clearerFrame`
+ * whose regions are unchanged in `shot`, or those of `shot` itself where they have more points.
+ */
+export function inheritFindings(check: Check, shot: Shot, clearerFrame: Shot, set: Shot[]): Finding[] {
+  const findings = check(shot, set);
+  const inherited = check(clearerFrame, set).filter(
+    ({ box }) => !box || correlateBox(clearerFrame, shot, box) >= MIN_CORRELATION,
+  );
+  return sumPoints(inherited) > sumPoints(findings) ? inherited : findings;
+}
