@@ -1,24 +1,23 @@
-import type { Curves } from '@winnow/contract';
+/** A colour's offset from neutral grey on two orthonormal axes of log RGB: blue to red, and magenta to green. */
+export type Tint = [warm: number, green: number];
 
-import { clamp } from '../numbers';
+export const CHANNELS = [0, 1, 2];
 
 /** Rec. 601. */
-export const LUMA = [0.299, 0.587, 0.114];
+export const computeLuma = (red: number, green: number, blue: number): number =>
+  0.299 * red + 0.587 * green + 0.114 * blue;
 
-function curvesFrom(entry: (from: number, level: number, to: number) => number): Curves {
-  return Float32Array.from({ length: 3 * 256 * 3 }, (_, at) =>
-    entry(Math.floor(at / (256 * 3)), Math.floor(at / 3) % 256, at % 3),
-  );
+/** Projects the logarithms of a colour's channels onto the axes of `Tint`. */
+export const projectTint = (logRed: number, logGreen: number, logBlue: number): Tint => [
+  (logRed - logBlue) / Math.SQRT2,
+  (2 * logGreen - logRed - logBlue) / Math.sqrt(6),
+];
+
+/** Returns the RGB gains that give neutral grey this tint and preserve its luma. */
+export function convertTintToGains([warm, green]: Tint): number[] {
+  const redGain = Math.exp(warm / Math.SQRT2 - green / Math.sqrt(6));
+  const greenGain = Math.exp((2 * green) / Math.sqrt(6));
+  const blueGain = Math.exp(-warm / Math.SQRT2 - green / Math.sqrt(6));
+  const lumaGain = computeLuma(redGain, greenGain, blueGain);
+  return [redGain, greenGain, blueGain].map((gain) => gain / lumaGain);
 }
-
-/** Curves that change each channel on its own. */
-export const channelCurves = (change: (level: number, channel: number) => number): Curves =>
-  curvesFrom((from, level, to) => (from === to ? change(level, from) : 0));
-
-/** First `tone`, then `curves`. */
-export const afterTone = (tone: (level: number) => number, curves: Curves): Curves =>
-  curvesFrom((from, level, to) => curves[(from * 256 + Math.round(clamp(tone(level), 0, 255))) * 3 + to]);
-
-/** `share` (0–1) of the way from one change to another. */
-export const blend = (from: Curves, to: Curves, share: number): Curves =>
-  from.map((value, at) => value + (to[at] - value) * share);

@@ -1,48 +1,103 @@
 import { ramp } from '../numbers';
-import { levelAt, meanAfter, type Histogram } from './histogram';
-import type { Survey } from './survey';
+import type { Pixels } from '../vision/image';
+import type { ToneCurve } from './curves';
+import { extractExposureFeatures } from './exposureFeatures';
+import { computeMeanLevel } from './histogram';
+import { runNetwork } from './network';
+import type { Statistics } from './statistics';
+import type { Subject } from './subject';
+import EXPOSURE_NETWORK from './weights/exposure.json';
 
-/** From a level to a level, 0–255, the same for every channel. */
-export type Tone = (level: number) => number;
+export interface ExposureCorrection {
+  curve: ToneCurve;
+  /** The factor by which `curve` multiplies the darkest levels of an underexposed photo. Otherwise 1. */
+  gain: number;
+  /** Confidence that the photo is unintentionally dark, from 0 to 1. */
+  confidence: number;
+}
 
-/** The median of the mean luma of photos that people rate highly. */
-const USUAL_MEAN = 115;
-/** Over five stops. Beyond that a JPEG holds only noise. */
+/** Slightly above the median of highly rated photos, 115, because underexposed ones are mostly pale interiors. */
+const TARGET_MEAN_LUMA = 124;
+/** The gain stops before large bright surfaces lose their texture. */
+const MAX_HIGHLIGHT_LEVEL = 215;
+/** The gain stops before any face exceeds the median skin luma of studio portraits. */
+const MAX_SKIN_LUMA = 145;
+/** A JPEG that needs more than this holds little but quantisation noise. */
 const MAX_GAIN = 48;
-const MAX_GAMMA = 2.2;
+/** Near the top of the training range. */
+const MAX_GAMMA = 2.4;
+/** A frame with less range is uniform: it has nothing to reveal, and is unlike any training example. */
+const MIN_LUMA_RANGE = 4;
+const GAIN_SEARCH_STEP = 1.02;
 
-/** More light, easing off so that white stays white. */
-const withGain =
-  (gain: number): Tone =>
-  (level) =>
-    (level * gain) / (1 + ((gain - 1) * level) / 255);
+/** Multiplies dark levels by `gain`, and rolls off so that 255 stays 255. */
+const applyGain = (level: number, gain: number) => (level * gain) / (1 + ((gain - 1) * level) / 255);
 
-/** A pure power is vertical at black, and would turn a level of noise there into twenty. */
-const TOE = 0.75;
+/** A pure power function has infinite slope at 0, and would amplify noise there. This offset bounds the slope. */
+const GAMMA_OFFSET = 0.75;
 
-function withGamma(gamma: number): Tone {
-  const power = (level: number) => (level + TOE) ** (1 / gamma);
-  return (level) => (255 * (power(level) - power(0))) / (power(255) - power(0));
+function invertGamma(level: number, gamma: number): number {
+  const applyPower = (value: number) => (value + GAMMA_OFFSET) ** (1 / gamma);
+  return (255 * (applyPower(level) - applyPower(0))) / (applyPower(255) - applyPower(0));
 }
 
-/** The least strength of a family of curves that brings the photo to the usual brightness. */
-function strengthNeeded(lumas: Histogram, family: (strength: number) => Tone, most: number): number {
-  let strength = 1;
-  while (strength < most && meanAfter(lumas, family(strength)) < USUAL_MEAN) strength *= 1.02;
-  return strength;
+function findGain({ lumaHistogram, highlightLevel }: Statistics, subjects: Subject[]): number {
+  const isTooDark = (gain: number) =>
+    computeMeanLevel(lumaHistogram, (level) => applyGain(level, gain)) < TARGET_MEAN_LUMA &&
+    applyGain(highlightLevel, gain) < MAX_HIGHLIGHT_LEVEL &&
+    subjects.every(({ skinLuma }) => applyGain(skinLuma, gain) < MAX_SKIN_LUMA);
+  let gain = 1;
+  while (gain < MAX_GAIN && isTooDark(gain)) gain *= GAIN_SEARCH_STEP;
+  return gain;
 }
 
-/** How surely the whole frame got too little light, 0–1. */
-export const underexposure = ({ mean, white, night }: Survey): number =>
-  ramp(mean, 45, 30) * ramp(white, 180, 125) * (1 - night);
+/** The fraction of the top third of the frame that has the deep blue of the sky after sunset. */
+function measureTwilightFraction({ width, height, rgb }: Pixels): number {
+  const pixelCount = (width * height) / 3;
+  let twilightCount = 0;
+  for (let offset = 0; offset < 3 * pixelCount; offset += 3) {
+    const [red, green, blue] = rgb.subarray(offset, offset + 3);
+    if (blue > 30 && blue < 160 && red < 0.25 * blue && green < 0.5 * blue) twilightCount++;
+  }
+  return twilightCount / pixelCount;
+}
 
-/** How surely the midtones have sunk: much of the photo is near black, yet full of detail. 0–1. */
-export const murkiness = ({ lumas, mean, emptyDark, white }: Survey): number =>
-  ramp(mean, 84, 66) * ramp(levelAt(lumas, 0.05), 8, 3) * ramp(emptyDark, 0.36, 0.2) * ramp(white, 125, 180);
+/** Converts the network's underexposure score to a confidence from 0 to 1. */
+function computeGainConfidence(score: number, { meanLuma, peakLevel }: Statistics): number {
+  // A nearly black photo has little to lose, so it needs a lower score than a low-key one.
+  const minScore = 0.1 + 0.45 * ramp(meanLuma, 22, 35);
+  // Stars and distant lamps mark a night scene, but are too small to appear in the thumbnail.
+  const pointLightConfidence = ramp(peakLevel, 165, 225);
+  return ramp(score, minScore, minScore + 0.25) * ramp(meanLuma, 65, 50) * (1 - pointLightConfidence);
+}
 
-/** Brings a photo that is dark by mistake to the usual brightness, and leaves any other as it is. */
-export function exposureTone(found: Survey): Tone {
-  const gain = strengthNeeded(found.lumas, withGain, MAX_GAIN) ** underexposure(found);
-  const gamma = strengthNeeded(found.lumas, withGamma, MAX_GAMMA) ** murkiness(found);
-  return (level) => withGamma(gamma)(withGain(gain)(level));
+/** Converts the network's gamma estimate to a confidence from 0 to 1. */
+function computeGammaConfidence(logGamma: number, { meanLuma }: Statistics, thumbnail: Pixels): number {
+  // A gamma of 2.2 leaves a daylight photo with a mean luma above 30.
+  const nightConfidence = Math.max(
+    ramp(meanLuma, 32, 18),
+    ramp(measureTwilightFraction(thumbnail), 0.2, 0.5),
+  );
+  // An estimate below the start of this ramp is within the network's error.
+  return ramp(logGamma, 0.28, 0.45) * (1 - nightConfidence);
+}
+
+/** Returns the correction for an underexposed photo or for dark midtones. A night scene gets none. */
+export function estimateExposureCorrection(
+  thumbnail: Pixels,
+  statistics: Statistics,
+  subjects: Subject[],
+): ExposureCorrection {
+  if (statistics.lumaRange < MIN_LUMA_RANGE) return { curve: (level) => level, gain: 1, confidence: 0 };
+
+  const [logGamma, underexposureScore] = runNetwork(EXPOSURE_NETWORK, extractExposureFeatures(thumbnail));
+  const gainConfidence = computeGainConfidence(underexposureScore, statistics);
+  const gammaConfidence = computeGammaConfidence(logGamma, statistics, thumbnail) * (1 - gainConfidence);
+  const gain = findGain(statistics, subjects) ** gainConfidence;
+  const gamma = Math.min(MAX_GAMMA, Math.exp(logGamma)) ** gammaConfidence;
+  return {
+    curve: (level) => invertGamma(applyGain(level, gain), gamma),
+    gain,
+    confidence: Math.max(gainConfidence, gammaConfidence),
+  };
 }

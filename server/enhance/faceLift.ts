@@ -1,33 +1,43 @@
 import { applyCurves, type Curves } from '@winnow/contract';
 
-import { dot, ramp } from '../numbers';
+import { ramp } from '../numbers';
 import type { Image } from '../vision/image';
-import { LUMA } from './colour';
-import { forEachNearFace } from './nearFace';
-import type { Sitter } from './sitter';
+import { computeLuma } from './colour';
+import { visitFaceRegion } from './faceRegion';
+import type { Subject } from './subject';
 
-/** About a stop and a half. More makes a face glow against its own neck. */
-const MAX_LIFT = 1.7;
+/** About 1.5 stops. With more, a face looks brighter than its neck. */
+const MAX_FACE_GAIN = 1.7;
 
-/** A gain for each pixel that gives shaded faces the light which `curves` have not already given them. */
-export function faceLift(photo: Image, sitters: Sitter[], curves: Curves): Float32Array {
-  const gains = new Float32Array(photo.luma.length).fill(1);
-  for (const { face, skin, shade, shortfall } of sitters) {
-    const skinLuma = dot(LUMA, skin);
-    const given = (dot(LUMA, applyCurves(curves, skin)) + 1) / (skinLuma + 1);
-    const lift = (Math.min(MAX_LIFT, shortfall / given) - 1) * shade;
-    if (lift <= 0) continue;
-    const skinWarmth = (skin[0] - skin[1]) / (skinLuma + 16);
-    const brightest = Math.max(face.light.highlight, skinLuma) + 8;
-    forEachNearFace(photo, face, (pixel, radius) => {
-      const luma = photo.luma[pixel];
-      const warmth = (photo.rgb[3 * pixel] - photo.rgb[3 * pixel + 1]) / (luma + 16);
-      // Past the features, only what could be the same person is lifted, or the sky would get a halo.
-      const alike =
-        ramp(luma, brightest * (1.3 + 1.5 * lift), brightest) * ramp(skinWarmth - warmth, 0.45, 0.2);
-      const weight = Math.max(ramp(radius, 0.9, 0.7), alike * ramp(radius, 2, 1.15));
-      gains[pixel] = Math.max(gains[pixel], 1 + lift * weight);
+const computeRedness = (red: number, green: number, luma: number) => (red - green) / (luma + 16);
+
+/** The gain that a subject still needs after `curves`. */
+function computeFaceGain({ skinColour, skinLuma, requiredGain, shadeConfidence }: Subject, curves: Curves) {
+  const [red, green, blue] = applyCurves(curves, skinColour);
+  const globalGain = (computeLuma(red, green, blue) + 1) / (skinLuma + 1);
+  return 1 + (Math.min(MAX_FACE_GAIN, requiredGain / globalGain) - 1) * shadeConfidence;
+}
+
+/** Returns a gain for each pixel, which is above 1 on and around shaded faces. */
+export function computeFaceGainMap(photo: Image, subjects: Subject[], curves: Curves): Float32Array {
+  const gainMap = new Float32Array(photo.luma.length).fill(1);
+  for (const subject of subjects) {
+    const faceGain = computeFaceGain(subject, curves);
+    if (faceGain <= 1) continue;
+
+    const { face, skinColour, skinLuma } = subject;
+    const skinRedness = computeRedness(skinColour[0], skinColour[1], skinLuma);
+    const maxSkinLuma = Math.max(face.light.highlightLuma, skinLuma) + 8;
+    // The gain fades out over a luma range that is wide enough to keep the mapping monotonic.
+    const backgroundLuma = maxSkinLuma * (1.5 * faceGain - 0.2);
+    visitFaceRegion(photo, face, (pixelIndex, radius) => {
+      const luma = photo.luma[pixelIndex];
+      const redness = computeRedness(photo.rgb[3 * pixelIndex], photo.rgb[3 * pixelIndex + 1], luma);
+      // Outside the features, only pixels that resemble the subject are lifted, which prevents a halo.
+      const similarity = ramp(luma, backgroundLuma, maxSkinLuma) * ramp(skinRedness - redness, 0.45, 0.2);
+      const weight = Math.max(ramp(radius, 0.9, 0.7), similarity * ramp(radius, 2, 1.15));
+      gainMap[pixelIndex] = Math.max(gainMap[pixelIndex], 1 + (faceGain - 1) * weight);
     });
   }
-  return gains;
+  return gainMap;
 }

@@ -1,19 +1,21 @@
-/** The share of a photo at each level from 0 to 255. */
+/** The fraction of samples at each level from 0 to 255. */
 export type Histogram = Float64Array;
 
-export function histogramOf(levels: Uint8Array, first = 0, step = 1): Histogram {
-  const shares = new Float64Array(256);
-  const share = step / levels.length;
-  for (let at = first; at < levels.length; at += step) shares[levels[at]] += share;
-  return shares;
+/** Counts every `stride`-th element of `levels`, starting at `offset`. */
+export function computeHistogram(levels: Uint8Array, offset = 0, stride = 1): Histogram {
+  const histogram = new Float64Array(256);
+  const sampleWeight = stride / levels.length;
+  for (let index = offset; index < levels.length; index += stride) histogram[levels[index]] += sampleWeight;
+  return histogram;
 }
 
-/** The level that `share` (0–1) of the photo lies at or below. */
-export function levelAt(histogram: Histogram, share: number): number {
-  let below = 0;
-  return histogram.findIndex((part) => (below += part) >= share);
+/** Returns the lowest level whose cumulative fraction reaches `fraction`, which must be below 1. */
+export function findQuantile(histogram: Histogram, fraction: number): number {
+  let cumulative = 0;
+  return histogram.findIndex((binFraction) => (cumulative += binFraction) >= fraction);
 }
 
-/** The mean level that the photo would have after `curve`. */
-export const meanAfter = (histogram: Histogram, curve: (level: number) => number): number =>
-  histogram.reduce((total, share, level) => total + share * curve(level), 0);
+/** Returns the mean level after `curve` is applied. */
+export function computeMeanLevel(histogram: Histogram, curve = (level: number) => level): number {
+  return histogram.reduce((total, binFraction, level) => total + binFraction * curve(level), 0);
+}

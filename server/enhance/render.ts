@@ -1,41 +1,68 @@
-import { applyCurves, type Curves } from '@winnow/contract';
+import { applyCurves } from '@winnow/contract';
+import sharp from 'sharp';
 
-import type { Size } from '../geometry';
 import { ramp } from '../numbers';
 import type { Pixels } from '../vision/image';
-import { LUMA } from './colour';
+import { computeLuma } from './colour';
+import type { Edit } from './edit';
 
-/** All that is done to a photo. The two maps have this size, whatever the photo's. */
-export interface Edit extends Size {
-  curves: Curves;
-  gains: Float32Array;
-  detail: Float32Array;
+/** Reds and oranges get this fraction of the vibrance, which keeps skin from turning orange. */
+const WARM_VIBRANCE_FRACTION = 0.2;
+/** A smaller sigma has no visible effect. */
+const MIN_BLUR_SIGMA = 1;
+
+/** From 0 to 1. Vivid colours need no vibrance, and in near-greys it would amplify a residual cast. */
+function computeVibranceWeight(red: number, green: number, blue: number): number {
+  const maxChannel = Math.max(red, green, blue, 1);
+  const minChannel = Math.max(0, Math.min(red, green, blue));
+  const hueWeight = Math.max(WARM_VIBRANCE_FRACTION, ramp(red - green, 15, 0));
+  return (minChannel / maxChannel) * ramp(maxChannel - minChannel, 6, 36) * hueWeight;
 }
 
-/** Pale blues and greens gain this share of their colour. Reds gain none, so skin never turns orange. */
-const VIBRANCE = 0.14;
-
-export function render({ width, height, rgb }: Pixels, edit: Edit): Uint8ClampedArray {
-  const result = new Uint8ClampedArray(rgb.length);
-  for (let y = 0, out = 0; y < height; y++) {
-    const row = applyCurves(edit.curves, rgb.subarray(out, out + width * 3));
-    const mapRow = Math.floor((y * edit.height) / height) * edit.width;
+function applyPixelEdits({ width, height, rgb }: Pixels, edit: Edit): Uint8ClampedArray {
+  const output = new Uint8ClampedArray(rgb.length);
+  let offset = 0;
+  for (let y = 0; y < height; y++) {
+    const row = applyCurves(edit.curves, rgb.subarray(offset, offset + width * 3));
+    const mapRowStart = Math.floor((y * edit.height) / height) * edit.width;
     for (let x = 0; x < width; x++) {
-      const place = mapRow + Math.floor((x * edit.width) / width);
+      const mapIndex = mapRowStart + Math.floor((x * edit.width) / width);
       const red = row[3 * x];
       const green = row[3 * x + 1];
       const blue = row[3 * x + 2];
-      const luma = LUMA[0] * red + LUMA[1] * green + LUMA[2] * blue;
-      const highest = Math.max(red, green, blue, 1);
-      const pallor = Math.max(0, Math.min(red, green, blue)) / highest;
-      const colour = 1 + VIBRANCE * pallor * ramp(red - green, 15, 0);
-      // A lift eases off towards white, so that it neither clips nor shifts a hue.
-      const gain = 1 + (edit.gains[place] - 1) * ramp(highest, 255, 90);
-      const grey = luma * gain + edit.detail[place];
-      result[out++] = grey + (red - luma) * colour * gain;
-      result[out++] = grey + (green - luma) * colour * gain;
-      result[out++] = grey + (blue - luma) * colour * gain;
+      const luma = computeLuma(red, green, blue);
+      // The gain rolls off towards white, so that no channel clips and shifts the hue.
+      const gain = 1 + (edit.gainMap[mapIndex] - 1) * ramp(Math.max(red, green, blue), 255, 90);
+      const chromaGain =
+        gain * edit.saturation * (1 + edit.vibrance * computeVibranceWeight(red, green, blue));
+      const outputLuma = luma * gain + edit.detailMap[mapIndex];
+      output[offset++] = outputLuma + (red - luma) * chromaGain;
+      output[offset++] = outputLuma + (green - luma) * chromaGain;
+      output[offset++] = outputLuma + (blue - luma) * chromaGain;
     }
   }
-  return result;
+  return output;
+}
+
+/** Gives each pixel of `target` the chroma of the same pixel of `source`, and keeps its luma. */
+function copyChroma(source: Uint8Array, target: Uint8ClampedArray): void {
+  for (let offset = 0; offset < target.length; offset += 3) {
+    const sourceLuma = computeLuma(source[offset], source[offset + 1], source[offset + 2]);
+    const targetLuma = computeLuma(target[offset], target[offset + 1], target[offset + 2]);
+    for (let channel = 0; channel < 3; channel++) {
+      target[offset + channel] = source[offset + channel] - sourceLuma + targetLuma;
+    }
+  }
+}
+
+/** Applies `edit` to a photo of any size, and encodes the result. */
+export async function renderJpeg(photo: Pixels, edit: Edit): Promise<Uint8Array> {
+  const raw = { width: photo.width, height: photo.height, channels: 3 } as const;
+  const rgb = applyPixelEdits(photo, edit);
+  if (edit.chromaBlurSigma >= MIN_BLUR_SIGMA) {
+    const sigma = (edit.chromaBlurSigma * photo.width) / edit.width;
+    copyChroma(await sharp(rgb, { raw }).blur(sigma).raw().toBuffer(), rgb);
+  }
+  // The app fits its own edit to these pixels, so chroma is not subsampled.
+  return sharp(rgb, { raw }).jpeg({ quality: 95, chromaSubsampling: '4:4:4' }).toBuffer();
 }

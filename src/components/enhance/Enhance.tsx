@@ -2,14 +2,15 @@ import { useTranslation } from 'react-i18next';
 
 import { Button, DoubleTapGuard, Header, Screen } from '@/components/ui';
 import { useEnhancement } from '@/hooks/useEnhancement';
+import { space } from '@/theme';
 import type { ComparedPhoto } from '@/types';
 
 import { BeforeAndAfter } from './BeforeAndAfter';
 import { EnhanceActions } from './EnhanceActions';
 import { EnhanceStatus } from './EnhanceStatus';
-import { Obstacle } from './Obstacle';
+import { EnhanceUnavailable } from './EnhanceUnavailable';
+import { LoadingPreview } from './LoadingPreview';
 import { PhotoFrame } from './PhotoFrame';
-import { Working } from './Working';
 
 const FAILURES = {
   offline: { icon: 'cloud-offline-outline', title: 'errors.offline', help: 'enhance.offlineHelp' },
@@ -25,9 +26,9 @@ export function Enhance({ photo, originalUri }: { photo: ComparedPhoto; original
   if (failure) {
     const { icon, title, help } = FAILURES[failure];
     return (
-      <Obstacle icon={icon} title={t(title)} message={t(help)}>
+      <EnhanceUnavailable icon={icon} title={t(title)} message={t(help)}>
         <Button icon="refresh" label={t('common.retry')} onPress={retry} />
-      </Obstacle>
+      </EnhanceUnavailable>
     );
   }
 
@@ -39,12 +40,12 @@ export function Enhance({ photo, originalUri }: { photo: ComparedPhoto; original
           <EnhanceActions enhancement={enhancement} onKeep={keep} />
         </DoubleTapGuard>
       }
-      contentStyle={{ paddingBottom: 0 }}
+      contentStyle={{ paddingBottom: space.sm }}
     >
       <PhotoFrame aspect={photo.width / photo.height}>
         {(width) => (
           <>
-            <Working uri={originalUri} isDone={tempPath !== null} />
+            <LoadingPreview uri={originalUri} isDone={tempPath !== null} />
             {tempPath && <BeforeAndAfter beforeUri={originalUri} afterUri={tempPath} width={width} />}
           </>
         )}

@@ -9,7 +9,7 @@ import { useIsPremium } from '@/hooks/usePremium';
 import type { ComparedPhoto } from '@/types';
 
 import { Enhance } from './Enhance';
-import { Obstacle } from './Obstacle';
+import { EnhanceUnavailable } from './EnhanceUnavailable';
 
 /** Enhance needs Premium and the original. A link can lead here without either. */
 export function EnhanceGate({ photo }: { photo: ComparedPhoto }) {
@@ -25,16 +25,16 @@ export function EnhanceGate({ photo }: { photo: ComparedPhoto }) {
   if (openedUri) return <Enhance photo={photo} originalUri={openedUri} />;
   if (originalNote) {
     return (
-      <Obstacle icon="image-outline" title={originalNote} message={t('enhance.needsOriginal')}>
+      <EnhanceUnavailable icon="image-outline" title={originalNote} message={t('enhance.needsOriginal')}>
         <Button variant="secondary" label={t('common.close')} onPress={goBack} />
-      </Obstacle>
+      </EnhanceUnavailable>
     );
   }
   if (!isPremium) {
     return (
-      <Obstacle icon="lock-closed" title={t('enhance.lockedTitle')} message={t('enhance.locked')}>
+      <EnhanceUnavailable icon="lock-closed" title={t('enhance.lockedTitle')} message={t('enhance.locked')}>
         <Button icon="sparkles" label={t('enhance.seePremium')} onPress={() => router.navigate('/premium')} />
-      </Obstacle>
+      </EnhanceUnavailable>
     );
   }
   return <Screen header={<Header title={t('enhance.title')} />}>{null}</Screen>;

@@ -1,6 +1,6 @@
 import type { Suite } from '../../suite';
-import { references } from './references';
-import { repairs } from './repairs';
-import { restraint } from './restraint';
+import { DEGRADATION_SUITE } from './degradations';
+import { PRESERVATION_SUITE } from './preservation';
+import { REFERENCE_SUITE } from './references';
 
-export const ENHANCE_SUITES: Suite[] = [references, repairs, restraint];
+export const ENHANCE_SUITES: Suite[] = [REFERENCE_SUITE, DEGRADATION_SUITE, PRESERVATION_SUITE];

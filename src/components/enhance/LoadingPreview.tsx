@@ -5,8 +5,8 @@ import { DirectedView, Text, Thumbnail } from '@/components/ui';
 import { useLocale } from '@/i18n';
 import { radius, space, themedStyles, useTheme } from '@/theme';
 
-/** The original, dimmed while it is worked on. It stays under the result, so nothing flashes as that loads. */
-export function Working({ uri, isDone }: { uri: string; isDone: boolean }) {
+/** The original, dimmed until `isDone`. It stays mounted under the result to avoid a flash while that loads. */
+export function LoadingPreview({ uri, isDone }: { uri: string; isDone: boolean }) {
   const styles = useStyles();
   const { t } = useTranslation();
   const { colors } = useTheme();

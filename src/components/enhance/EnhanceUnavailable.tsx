@@ -3,24 +3,24 @@ import { useTranslation } from 'react-i18next';
 
 import { DoubleTapGuard, EmptyState, Header, Screen, useAnnouncement, type IconName } from '@/components/ui';
 
-interface ObstacleProps {
+interface EnhanceUnavailableProps {
   icon: IconName;
   title: string;
   message: string;
-  /** The button that leads on. */
+  /** The footer button. */
   children: ReactNode;
 }
 
 /** The Enhance screen when there is no result to show. */
-export function Obstacle({ children, ...words }: ObstacleProps) {
+export function EnhanceUnavailable({ children, ...content }: EnhanceUnavailableProps) {
   const { t } = useTranslation();
-  useAnnouncement(words.title);
+  useAnnouncement(content.title);
   return (
     <Screen
       header={<Header title={t('enhance.title')} />}
       footer={<DoubleTapGuard>{children}</DoubleTapGuard>}
     >
-      <EmptyState {...words} />
+      <EmptyState {...content} />
     </Screen>
   );
 }
