@@ -1,5 +1,6 @@
 import type { Point, Size } from '../geometry';
 import type { Pixels } from './image';
+import { getPyramidLevel, GREEN_MASK, RED_BLUE_MASK, type PackedPixels } from './pyramid';
 
 /** A rectangle of the photo, in its pixels, turned clockwise about its centre by `angle` radians. */
 export interface Window extends Size {
@@ -27,77 +28,79 @@ export function toPhoto(window: Window, size: Size): (x: number, y: number) => P
   return (x, y) => ({ x: origin.x + x * across.x + y * down.x, y: origin.y + x * across.y + y * down.y });
 }
 
-const halves = new WeakMap<Pixels, Pixels>();
+/** Converts to 16.16 fixed point, which samples about twice as fast as floating point. */
+const toFixedPoint = (value: number) => Math.round(value * 65536) | 0;
 
-/** Half the width and height, by averaging. Made once for a photo, and gone with it. */
-function halved(source: Pixels): Pixels {
-  const known = halves.get(source);
-  if (known) return known;
-  const width = source.width >> 1;
-  const height = source.height >> 1;
-  const from = source.rgb;
-  const row = source.width * 3;
-  const rgb = new Uint8Array(width * height * 3);
-  for (let y = 0, out = 0; y < height; y++) {
-    for (let x = 0, at = 2 * y * row; x < width; x++, at += 3) {
-      for (let channel = 0; channel < 3; channel++, at++) {
-        rgb[out++] = (from[at] + from[at + 3] + from[at + row] + from[at + row + 3] + 2) >> 2;
-      }
-    }
+/** Fills `output` with bilinear RGB samples of `source`, from `start` in increments of `step`. */
+function sampleRow(source: PackedPixels, start: Point, step: Point, output: Uint8Array): void {
+  const { values } = source;
+  const width = source.width | 0;
+  const height = source.height | 0;
+  const stride = width + 2;
+  const stepX = toFixedPoint(step.x);
+  const stepY = toFixedPoint(step.y);
+  // The border adds 1 to each coordinate, and pixel centres subtract 0.5.
+  let x = toFixedPoint(start.x + 0.5);
+  let y = toFixedPoint(start.y + 0.5);
+  for (let offset = 0; offset < output.length; offset += 3, x = (x + stepX) | 0, y = (y + stepY) | 0) {
+    const left = x >> 16;
+    const top = y >> 16;
+    if (left < 0 || top < 0 || left > width || top > height) continue;
+
+    // a and b are the upper neighbours, c and d the lower. Their weights sum to 256.
+    const index = top * stride + left;
+    const a = values[index];
+    const b = values[index + 1];
+    const c = values[index + stride];
+    const d = values[index + stride + 1];
+    const fractionX = (x >> 8) & 255;
+    const fractionY = (y >> 8) & 255;
+    const weightD = (fractionX * fractionY) >> 8;
+    const weightB = fractionX - weightD;
+    const weightC = fractionY - weightD;
+    const weightA = 256 - fractionX - weightC;
+
+    const redBlue =
+      Math.imul(a & RED_BLUE_MASK, weightA) +
+      Math.imul(b & RED_BLUE_MASK, weightB) +
+      Math.imul(c & RED_BLUE_MASK, weightC) +
+      Math.imul(d & RED_BLUE_MASK, weightD) +
+      0x800080;
+    const green =
+      Math.imul(a & GREEN_MASK, weightA) +
+      Math.imul(b & GREEN_MASK, weightB) +
+      Math.imul(c & GREEN_MASK, weightC) +
+      Math.imul(d & GREEN_MASK, weightD) +
+      0x008000;
+    output[offset] = redBlue >> 8;
+    output[offset + 1] = green >> 16;
+    output[offset + 2] = redBlue >> 24;
   }
-  const half = { width, height, rgb };
-  halves.set(source, half);
-  return half;
 }
 
-/** The window's pixels at `size`, sampled bilinearly. What lies outside the photo is black. */
+/** Resamples `window` of `source` to `size`, bilinearly. Pixels outside `source` are black. */
 export function cutWindow(source: Pixels, window: Window, size: Size): Pixels {
-  const shrink = Math.min(
+  // A step of 2 px or more would alias fine texture, so such windows are sampled from a smaller pyramid level.
+  const downscale = Math.min(
     window.width / size.width,
     window.height / size.height,
     source.width,
     source.height,
   );
-  // Sampling further apart than this would skip pixels, and turn fine texture into noise.
-  if (shrink >= 2) {
-    const centre = { x: window.centre.x / 2, y: window.centre.y / 2 };
-    return cutWindow(
-      halved(source),
-      { ...window, centre, width: window.width / 2, height: window.height / 2 },
-      size,
-    );
-  }
+  const level = downscale >= 2 ? Math.floor(Math.log2(downscale)) : 0;
+  const packed = getPyramidLevel(source, level);
+  const scale = 2 ** -level;
 
   const { origin, across, down } = axesOf(window, size);
-  const { width, height, rgb: from } = source;
-  const rgb = new Uint8Array(size.width * size.height * 3);
-  // Positions are integers in 65,536ths of a pixel, which is about twice as fast as floating point.
-  const stepX = Math.round(across.x * 65536) | 0;
-  const stepY = Math.round(across.y * 65536) | 0;
-  for (let row = 0, out = 0; row < size.height; row++) {
-    let x = Math.round((origin.x + across.x / 2 + (row + 0.5) * down.x - 0.5) * 65536) | 0;
-    let y = Math.round((origin.y + across.y / 2 + (row + 0.5) * down.y - 0.5) * 65536) | 0;
-    for (const end = out + size.width * 3; out < end; out += 3, x = (x + stepX) | 0, y = (y + stepY) | 0) {
-      const left = x >> 16;
-      const top = y >> 16;
-      if (left < -1 || top < -1 || left >= width || top >= height) continue;
-      const a = ((top < 0 ? 0 : top) * width + (left < 0 ? 0 : left)) * 3;
-      const b = left < 0 || left === width - 1 ? a : a + 3;
-      const below = top < 0 || top === height - 1 ? 0 : width * 3;
-      const partX = (x >> 8) & 255;
-      const partY = (y >> 8) & 255;
-      const wd = partX * partY;
-      const wc = (partY << 8) - wd;
-      const wb = (partX << 8) - wd;
-      const wa = 65536 - wb - wc - wd;
-      const c = a + below;
-      const d = b + below;
-      rgb[out] = (from[a] * wa + from[b] * wb + from[c] * wc + from[d] * wd + 32768) >> 16;
-      rgb[out + 1] =
-        (from[a + 1] * wa + from[b + 1] * wb + from[c + 1] * wc + from[d + 1] * wd + 32768) >> 16;
-      rgb[out + 2] =
-        (from[a + 2] * wa + from[b + 2] * wb + from[c + 2] * wc + from[d + 2] * wd + 32768) >> 16;
-    }
+  const step = { x: across.x * scale, y: across.y * scale };
+  const rowLength = size.width * 3;
+  const rgb = new Uint8Array(rowLength * size.height);
+  for (let row = 0; row < size.height; row++) {
+    const start = {
+      x: (origin.x + across.x / 2 + (row + 0.5) * down.x) * scale,
+      y: (origin.y + across.y / 2 + (row + 0.5) * down.y) * scale,
+    };
+    sampleRow(packed, start, step, rgb.subarray(row * rowLength, (row + 1) * rowLength));
   }
   return { width: size.width, height: size.height, rgb };
 }
