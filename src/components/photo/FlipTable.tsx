@@ -16,7 +16,7 @@ export function FlipTable({ photo, baseline }: { photo: ComparedPhoto; baseline:
   const { t } = useTranslation();
   const { format } = useLocale();
   const { isTextLarge } = useAppSize();
-  const labelStyle = isTextLarge ? styles.nameAbove : styles.name;
+  const labelStyle = isTextLarge ? styles.fullWidthLabel : styles.label;
   const rows = [
     { label: t('photo.overall'), value: photo.score, baselineValue: baseline.score },
     ...compareSubScores(photo, baseline).map((pair) => ({ ...pair, label: t(`subScores.${pair.name}`) })),
@@ -28,7 +28,7 @@ export function FlipTable({ photo, baseline }: { photo: ComparedPhoto; baseline:
       aria-label={t('photo.comparedWith', { rank: baseline.rank })}
       style={[styles.table, !isTextLarge && { maxHeight: (rows.length + 1) * size.touch }]}
     >
-      <View role="row" style={[styles.row, styles.head]}>
+      <View role="row" style={[styles.row, styles.headerRow]}>
         <Text role="columnheader" variant="small" weight="semibold" style={labelStyle}>
           {t('photo.scores')}
         </Text>
@@ -69,8 +69,8 @@ export function FlipTable({ photo, baseline }: { photo: ComparedPhoto; baseline:
 const useStyles = themedStyles(({ colors }) => ({
   table: { flexGrow: 1, justifyContent: 'space-between', gap: 0, paddingVertical: space.md },
   row: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center' },
-  head: { paddingBottom: space.xs, borderBottomWidth: 1, borderColor: colors.divider },
-  name: { width: '55%' },
-  nameAbove: { width: '100%' },
+  headerRow: { paddingBottom: space.xs, borderBottomWidth: 1, borderColor: colors.divider },
+  label: { width: '55%' },
+  fullWidthLabel: { width: '100%' },
   number: { flex: 1, minWidth: space.xxxl },
 }));

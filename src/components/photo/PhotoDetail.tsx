@@ -1,9 +1,9 @@
 import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet, View } from 'react-native';
 
-import { usePhotoShare } from '@/components/results/usePhotoShare';
+import { ShareIconButton } from '@/components/results/ShareIconButton';
 import { usePhotoSummary } from '@/components/results/usePhotoSummary';
-import { Header, IconButton, Screen, useAnnouncement } from '@/components/ui';
+import { Header, Screen, useAnnouncement } from '@/components/ui';
 import { size, space } from '@/theme';
 import type { ComparedPhoto, Comparison } from '@/types';
 
@@ -24,20 +24,12 @@ export function PhotoDetail({ comparison, photo, person }: PhotoDetailProps) {
   const { t } = useTranslation();
   const viewer = useViewer(comparison.photos, photo, person);
   const { visiblePhoto } = viewer;
-  const { unavailableReason, shareOriginal } = usePhotoShare(visiblePhoto);
   useAnnouncement(usePhotoSummary(visiblePhoto));
 
   const header = (
     <Header
       title={t('photo.title', { rank: visiblePhoto.rank, total: comparison.photoCount })}
-      action={
-        <IconButton
-          icon="share-outline"
-          label={t('photo.share', { rank: visiblePhoto.rank })}
-          disabled={unavailableReason !== undefined}
-          onPress={shareOriginal}
-        />
-      }
+      action={<ShareIconButton photo={visiblePhoto} label={t('photo.share', { rank: visiblePhoto.rank })} />}
     />
   );
 

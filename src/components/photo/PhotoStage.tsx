@@ -65,7 +65,8 @@ export function PhotoStage({ viewer }: { viewer: Viewer }) {
 
 const useStyles = themedStyles(({ colors }) => ({
   stage: { overflow: 'hidden', backgroundColor: colors.photoStage },
-  expanded: { flex: 1 },
+  // The margin clears the gradient above the footer.
+  expanded: { flex: 1, marginBottom: space.sm },
   backdrop: { opacity: 0.5 },
   winner: { position: 'absolute', top: space.md, start: space.lg, pointerEvents: 'none' },
   buttons: { position: 'absolute', bottom: space.xs, end: space.sm, flexDirection: 'row' },

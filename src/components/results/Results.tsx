@@ -19,6 +19,7 @@ import { FacesLink } from './FacesLink';
 import { MyPickCard } from './MyPickCard';
 import { RankedRow } from './RankedRow';
 import { ShareActions } from './ShareActions';
+import { ShareIconButton } from './ShareIconButton';
 import { WinnerCard } from './WinnerCard';
 
 export function Results({ comparison, isSaved }: { comparison: Comparison; isSaved: boolean }) {
@@ -44,11 +45,16 @@ export function Results({ comparison, isSaved }: { comparison: Comparison; isSav
     router.push('/picker');
   }
 
-  // In large text a footer would cover a third of a small screen, so the actions scroll with the rest.
+  // In large text a footer would cover a third of a small screen, so the actions scroll with the content
+  // and the header gets a share button.
   const shareActions = <ShareActions photo={winner} label={t('results.shareWinner')} />;
+  const headerAction = isTextLarge && <ShareIconButton photo={winner} label={t('results.shareWinner')} />;
 
   return (
-    <Screen header={<Header title={t('results.title')} />} footer={!isTextLarge && shareActions}>
+    <Screen
+      header={<Header title={t('results.title')} action={headerAction} />}
+      footer={!isTextLarge && shareActions}
+    >
       {!isSaved && (
         <Notice
           icon="alert-circle-outline"
