@@ -1,46 +1,79 @@
 import type { ContentType } from '@winnow/contract';
 
 import { area } from '../geometry';
-import { maxBy, mean } from '../numbers';
+import { maxBy, mean, median, ramp, sum } from '../numbers';
 import type { Measurements } from '../vision/measure';
+import type { DetectedObject } from '../vision/scene';
 import type { PhotoPeople } from './people';
-import { findClearestCopy, listSceneFrames } from './scene/sameScene';
+import { findClearestCopy, listSeriesFrames } from './scene/sameScene';
 
 type Photo = Measurements & { people: PhotoPeople };
 
 const TYPES_WITHOUT_PEOPLE = ['landscape', 'pet', 'object'] as const;
 
-/** Nearly all person detections with this confidence are real. */
-const MIN_PERSON_CONFIDENCE = 0.5;
-/** A person without a visible face who covers less of the photo than this is part of the scenery. */
-const MIN_PERSON_AREA_FRACTION = 0.06;
+/** People are the subject from this prominence, on a scale of 0–1. */
+const MIN_PROMINENCE = 0.5;
+/** The square root of the faces' fraction of the photo: a distant tourist, and a full-length portrait. */
+const FACE_SIZE_RANGE = [0.02, 0.05] as const;
+/** The same two cases, as a person box's fraction of the photo. */
+const BODY_AREA_RANGE = [0.01, 0.09] as const;
+/** Two in three person detections are real at the first confidence, and nearly all at the second. */
+const BODY_CONFIDENCE_RANGE = [0.3, 0.6] as const;
+/** A person box this close to the top edge, in photo heights, has its head out of frame. */
+const HEADLESS_MARGIN = 0.015;
+/** A headless person smaller than this is incidental, such as a diner behind a plate. */
+const MIN_HEADLESS_AREA_FRACTION = 0.35;
 /** The weight of the whole set's mean content score. It decides ambiguous photos and no clear ones. */
 const SET_WEIGHT = 0.4;
 
-function countPeople(photo: Photo): number {
+function computeFaceProminence(photo: Photo): number {
+  const faceArea = sum(photo.people.subjects.map(({ face }) => area(face.box)));
+  return ramp(Math.sqrt(faceArea / area(photo)), ...FACE_SIZE_RANGE);
+}
+
+function computeBodyProminence({ box, confidence }: DetectedObject, photo: Photo): number {
+  const areaFraction = area(box) / area(photo);
+  if (box.y < HEADLESS_MARGIN * photo.height && areaFraction < MIN_HEADLESS_AREA_FRACTION) return 0;
+  return ramp(areaFraction, ...BODY_AREA_RANGE) * ramp(confidence, ...BODY_CONFIDENCE_RANGE);
+}
+
+const listBodyProminences = (photo: Photo) =>
+  photo.scene.objects
+    .filter(({ kind }) => kind === 'person')
+    .map((body) => computeBodyProminence(body, photo));
+
+const computeProminence = (photo: Photo) =>
+  Math.min(1, computeFaceProminence(photo) + Math.max(0, ...listBodyProminences(photo)));
+
+/** Clear cases decide for themselves. A small or faceless person follows the majority of the series. */
+function hasPeopleAsSubject(photo: Photo, series: Photo[]): boolean {
+  if (computeFaceProminence(photo) === 1) return true;
   const { subjects, missing } = photo.people;
-  if (subjects.length > 0) return subjects.length + missing.length;
-  const bodies = photo.scene.objects.filter(
-    ({ kind, box, confidence }) =>
-      kind === 'person' &&
-      confidence >= MIN_PERSON_CONFIDENCE &&
-      area(box) >= MIN_PERSON_AREA_FRACTION * area(photo),
-  );
-  return bodies.length;
+  if (subjects.length + missing.length + listBodyProminences(photo).length === 0) return false;
+  return mean(series.map(computeProminence)) > MIN_PROMINENCE;
 }
 
-function classifyPhoto(photo: Photo, set: Photo[]): ContentType {
-  const personCount = countPeople(photo);
-  if (personCount > 0) return personCount > 1 ? 'group' : 'single';
-  const sceneFrames = listSceneFrames(photo, set);
-  return (
-    maxBy(TYPES_WITHOUT_PEOPLE, (type) => {
-      const getScore = (frame: Photo) => findClearestCopy(frame, set).scene.contentScores[type];
-      return mean(sceneFrames.map(getScore)) + SET_WEIGHT * mean(set.map(getScore));
-    }) ?? 'object'
-  );
+function countPeople(photo: Photo, series: Photo[]): number {
+  const countSubjects = ({ people }: Photo) => people.subjects.length + people.missing.length;
+  if (countSubjects(photo) > 0) return countSubjects(photo);
+  const countBodies = (frame: Photo) =>
+    listBodyProminences(frame).filter((prominence) => prominence > MIN_PROMINENCE).length;
+  return median(series.map((frame) => countSubjects(frame) || countBodies(frame)));
 }
 
-/** The content type of each photo. A blurred or dark frame takes the type of its clearest copy. */
-export const classifyContentTypes = (photos: Photo[]): ContentType[] =>
-  photos.map((photo) => classifyPhoto(findClearestCopy(photo, photos), photos));
+function classifyPhoto(photo: Photo, series: Photo[], set: Photo[]): ContentType {
+  if (hasPeopleAsSubject(photo, series)) return countPeople(photo, series) > 1 ? 'group' : 'single';
+  const bestType = maxBy(TYPES_WITHOUT_PEOPLE, (type) => {
+    const getScore = ({ scene }: Photo) => scene.contentScores[type];
+    return mean(series.map(getScore)) + SET_WEIGHT * mean(set.map(getScore));
+  });
+  return bestType ?? 'object';
+}
+
+/** The content type of each photo. A blurred or dark frame is represented by its clearest copy. */
+export function classifyContentTypes(photos: Photo[]): ContentType[] {
+  const representatives = photos.map((photo) => findClearestCopy(photo, photos));
+  return representatives.map((photo) =>
+    classifyPhoto(photo, listSeriesFrames(photo, representatives), representatives),
+  );
+}

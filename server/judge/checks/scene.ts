@@ -1,10 +1,11 @@
 import { checkBlownSky } from '../qualities/blownSky';
 import { checkBusySurroundings } from '../qualities/busySurroundings';
+import { checkDistractions } from '../qualities/distractions';
 import { checkBalance, checkSubjectCrop, checkSubjectSize } from '../qualities/framing';
 import { checkObstruction } from '../qualities/obstruction';
 import { checkTechnicalQuality } from '../qualities/technical';
 import { checkTilt } from '../qualities/tilt';
-import { checkDullColour, checkFlatLight } from '../qualities/vividness';
+import { checkVividness } from '../qualities/vividness';
 import type { Check } from '../shot';
 
 export const SCENE_CHECKS: Check[] = [
@@ -13,9 +14,9 @@ export const SCENE_CHECKS: Check[] = [
   checkBalance,
   checkSubjectSize,
   checkSubjectCrop,
-  checkFlatLight,
-  checkDullColour,
+  checkVividness,
   checkObstruction,
   checkBlownSky,
   checkBusySurroundings,
+  checkDistractions,
 ];

@@ -1,7 +1,7 @@
 import { ramp } from '../../numbers';
 import type { Check } from '../shot';
 
-const MAX_POINTS = 40;
+const MAX_POINTS = 50;
 /** Fractions of the photo's upper half: the sun or a cloud's edge clips the first, a white sky the second. */
 const HIGHLIGHT_FRACTION = 0.02;
 const BLOWN_FRACTION = 0.8;
@@ -12,7 +12,7 @@ export const checkBlownSky: Check = ({ contentType, scene }) => {
   return [
     {
       cause: 'blown_sky',
-      points: MAX_POINTS * ramp(scene.clippedSkyFraction, HIGHLIGHT_FRACTION, BLOWN_FRACTION),
+      points: MAX_POINTS * ramp(scene.whiteSkyFraction, HIGHLIGHT_FRACTION, BLOWN_FRACTION),
     },
   ];
 };

@@ -1,7 +1,8 @@
 import { ramp } from '../../numbers';
+import { computeLogGain } from '../scene/relativeExposure';
 import { listSceneFrames } from '../scene/sameScene';
 import { combineSeverities } from '../scene/severity';
-import type { Check } from '../shot';
+import type { Check, Shot } from '../shot';
 
 const MAX_POINTS = 35;
 /** Casts in log channel ratios. Warm indoor light and colourful subjects stay below the first. */
@@ -9,18 +10,28 @@ const ACCEPTABLE_CAST = 0.5;
 const SEVERE_CAST = 2;
 /** White balance drifts by the first within a burst. The second is an uncorrected lamp. */
 const NOISE_DIFFERENCE = 0.04;
-const SEVERE_DIFFERENCE = 0.4;
-/** A frame with less than this fraction of the colour variety has a weaker cast only because it is faded. */
+const SEVERE_DIFFERENCE = 0.3;
+/** A frame with less colour variety or more exposure than these allow has a weaker cast only because it is faded. */
 const MIN_VARIETY_RATIO = 0.75;
+const MAX_LOG_GAIN = 0.25;
+
+/** How much stronger the cast of `shot` is, limited to the change of white balance between the aligned frames. */
+function computeCastDifference(shot: Shot, other: Shot): number {
+  const difference = shot.scene.colour.cast - other.scene.colour.cast;
+  if (difference <= NOISE_DIFFERENCE) return 0;
+  const logGains = [0, 1, 2].map((channel) => computeLogGain(other, shot, channel));
+  const isFaded =
+    other.scene.colour.variety < MIN_VARIETY_RATIO * shot.scene.colour.variety ||
+    Math.min(...logGains) > MAX_LOG_GAIN;
+  return isFaded ? 0 : Math.min(difference, Math.max(...logGains) - Math.min(...logGains));
+}
 
 export const checkColourCast: Check = (shot, set) => {
-  const { cast, variety } = shot.scene.colour;
-  const referenceCasts = listSceneFrames(shot, set)
-    .filter(({ scene }) => scene.colour.variety >= MIN_VARIETY_RATIO * variety)
-    .map(({ scene }) => scene.colour.cast);
+  const { cast } = shot.scene.colour;
+  const differences = listSceneFrames(shot, set).map((frame) => computeCastDifference(shot, frame));
   // The colour of a landscape's light, such as a sunset's, is its subject.
   const absoluteSeverity = shot.contentType === 'landscape' ? 0 : ramp(cast, ACCEPTABLE_CAST, SEVERE_CAST);
-  const relativeSeverity = ramp(cast - Math.min(...referenceCasts), NOISE_DIFFERENCE, SEVERE_DIFFERENCE);
+  const relativeSeverity = ramp(Math.max(...differences), NOISE_DIFFERENCE, SEVERE_DIFFERENCE);
   return [
     { cause: 'colour_cast', points: MAX_POINTS * combineSeverities(absoluteSeverity, relativeSeverity) },
   ];

@@ -1,32 +1,17 @@
-import { maxBy, ramp } from '../../numbers';
-import { computeExposureDifference } from '../scene/exposureDifference';
-import { listSceneFrames } from '../scene/sameScene';
+import { ramp } from '../../numbers';
+import { computeExposureError, computeLogGain, findBestExposedFrame } from '../scene/relativeExposure';
 import { combineSeverities } from '../scene/severity';
 import type { Check, Shot } from '../shot';
 
 const MAX_UNDEREXPOSED_POINTS = 80;
 const MAX_OVEREXPOSED_POINTS = 65;
 /** Log brightness ratios: auto-exposure drifts by the first within a burst, and the second is plain to see. */
-const NOISE_DIFFERENCE = 0.04;
-const VISIBLE_DIFFERENCE = 0.3;
+const NOISE_DIFFERENCE = 0.05;
+const VISIBLE_DIFFERENCE = 0.4;
 /** The extra exposure error of a copy darkened to a quarter of its levels. */
-const SEVERE_ERROR_EXCESS = 1.8;
-/** Ordinary photos have a black level below this fraction of their white level. */
-const MAX_BLACK_RATIO = 0.15;
-/** Set so that the middle frame of a bracket has the least error, and a photo less than its degraded copies. */
-const ERROR_WEIGHTS = { headroom: 0.8, shadows: 1.4, clipping: 2, liftedBlacks: 3.5 };
-
-/** Comparable only between frames of one scene, because dark or white subjects raise it too. */
-function computeExposureError({ scene: { exposure } }: Shot): number {
-  const whiteLevel = Math.max(1, exposure.whiteLevel);
-  const blackRatio = exposure.lumaPercentiles[1] / whiteLevel;
-  return (
-    ERROR_WEIGHTS.headroom * Math.log(255 / whiteLevel) +
-    ERROR_WEIGHTS.shadows * exposure.shadowDepth * (1 - exposure.shadowDepth / 2.5) +
-    ERROR_WEIGHTS.clipping * exposure.clippedFraction +
-    ERROR_WEIGHTS.liftedBlacks * Math.max(0, blackRatio - MAX_BLACK_RATIO)
-  );
-}
+const SEVERE_ERROR_EXCESS = 2.6;
+/** Below 1, so that a moderate error already outweighs the differences that it causes in other measurements. */
+const SEVERITY_EXPONENT = 0.5;
 
 /** Highlight levels: nearly all well-rated photos exceed the first, and the second is almost black. */
 const ADEQUATE_HIGHLIGHT = 170;
@@ -60,10 +45,10 @@ function computeOverexposure({ scene }: Shot): number {
 
 /** Exposure, both in absolute terms and relative to the best-exposed frame of the same scene. */
 export const checkExposure: Check = (shot, set) => {
-  const reference = maxBy(listSceneFrames(shot, set), (frame) => -computeExposureError(frame)) ?? shot;
+  const reference = findBestExposedFrame(shot, set);
   const errorExcess = computeExposureError(shot) - computeExposureError(reference);
-  const relativeSeverity = ramp(errorExcess, 0, SEVERE_ERROR_EXCESS);
-  const difference = computeExposureDifference(shot, reference);
+  const relativeSeverity = ramp(errorExcess, 0, SEVERE_ERROR_EXCESS) ** SEVERITY_EXPONENT;
+  const difference = computeLogGain(shot, reference);
   const darker = relativeSeverity * ramp(-difference, NOISE_DIFFERENCE, VISIBLE_DIFFERENCE);
   const brighter = relativeSeverity * ramp(difference, NOISE_DIFFERENCE, VISIBLE_DIFFERENCE);
   return [

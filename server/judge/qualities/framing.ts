@@ -4,7 +4,7 @@ import { findDetectedSubject, findSubjectBounds } from '../scene/subject';
 import { showsPeople, type Check } from '../shot';
 
 const MAX_SIDEWAYS_POINTS = 30;
-const MAX_LOW_SUBJECT_POINTS = 20;
+const MAX_LOW_SUBJECT_POINTS = 12;
 /** Offsets from the centre, in photo widths: just inside a rule-of-thirds line, and against the edge. */
 const BALANCED_OFFSET = 0.12;
 const EDGE_OFFSET = 0.42;
@@ -22,15 +22,14 @@ export const checkBalance: Check = (shot, set) => {
   return [{ cause: 'off_balance', points }];
 };
 
-const MAX_SMALL_SUBJECT_POINTS = 24;
+const MAX_SMALL_SUBJECT_POINTS = 20;
 /** The square root of the subject's fraction of the photo. A head is prominent in a half-length portrait. */
-const HEAD_SIZES = { prominent: 0.3, tiny: 0.04 };
+const HEAD_SIZES = { prominent: 0.25, tiny: 0.03 };
 const BODY_SIZES = { prominent: 0.5, tiny: 0.1 };
 
 export const checkSubjectSize: Check = (shot, set) => {
   const bounds = findSubjectBounds(shot, set);
-  // The detector knows few kinds of object, so a small detection is often not the real subject.
-  if (!bounds || shot.contentType === 'object') return [];
+  if (!bounds) return [];
   const { prominent, tiny } = showsPeople(shot) ? HEAD_SIZES : BODY_SIZES;
   const size = Math.sqrt(area(bounds) / area(shot));
   return [{ cause: 'subject_small', points: MAX_SMALL_SUBJECT_POINTS * ramp(size, prominent, tiny) }];

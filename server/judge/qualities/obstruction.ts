@@ -1,8 +1,7 @@
 import { mean, median, ramp, sum } from '../../numbers';
-import { CLIPPED_LEVEL } from '../../vision/scene/exposure';
 import { getGridSide, type SquareGrid } from '../../vision/scene/squareGrid';
 import { alignPhotos } from '../scene/alignment';
-import { computeExposureDifference } from '../scene/exposureDifference';
+import { computeLogGain } from '../scene/relativeExposure';
 import { findConnectedRegions, isBorderCell, listCellPairs, type CellPair } from '../scene/gridRegions';
 import { listSceneFrames } from '../scene/sameScene';
 import { warpGrid } from '../scene/transform';
@@ -15,15 +14,20 @@ const MIN_AREA_FRACTION = 0.025;
 const SEVERE_AREA_FRACTION = 0.3;
 /** A smaller region that touches no edge is more often a bird or a boat than an obstruction. */
 const MIN_DETACHED_AREA_FRACTION = 0.06;
-/** The RGB distance at which a cell has changed. Waves and leaves between two frames stay below it. */
-const CHANGED_DISTANCE = 32;
+/** The distance between square roots of RGB levels at which a cell has changed. Moving leaves stay below it. */
+const CHANGED_DISTANCE = 1.3;
+/** A region with every channel above this is sky, foam or glare. */
+const MAX_REGION_LEVEL = 170;
 /** With more of the photo changed, or a larger log brightness ratio, the frames are not comparable. */
 const MAX_CHANGED_FRACTION = 0.45;
-const MAX_EXPOSURE_DIFFERENCE = 0.25;
+const MAX_LOG_GAIN = 0.25;
 /** An obstruction's outline has at least this multiple of the contrast that the other frame has there. */
-const MIN_OUTLINE_RATIO = 1.4;
+const MIN_OUTLINE_RATIO = 1.15;
 /** An obstruction is close to the lens and nearly uniform: its contrast is below this fraction of its outline's. */
-const MAX_INTERIOR_RATIO = 0.3;
+const MAX_INTERIOR_RATIO = 0.4;
+/** It also has less contrast than this fraction of what it hides, apart from an RGB distance due to shading. */
+const MAX_DETAIL_RATIO = 0.6;
+const SHADING_CONTRAST = 8;
 
 const computeContrasts = ([red, green, blue]: SquareGrid[], pairs: CellPair[]) =>
   pairs.map(([first, second]) =>
@@ -36,30 +40,32 @@ function isObstruction(region: number[], grids: SquareGrid[], otherGrids: Square
     ? MIN_AREA_FRACTION
     : MIN_DETACHED_AREA_FRACTION;
   if (region.length < minFraction * side ** 2) return false;
-  // A region that clips in either frame differs by exposure, as a blown sky does.
-  const isClipped = ([, green]: SquareGrid[]) => median(region.map((cell) => green[cell])) > CLIPPED_LEVEL;
-  if (isClipped(grids) || isClipped(otherGrids)) return false;
+  if (median(region.map((cell) => Math.min(...grids.map((grid) => grid[cell])))) > MAX_REGION_LEVEL)
+    return false;
   const { boundary, interior } = listCellPairs(region, side);
   const overlapBoundary = boundary.filter(([, outerCell]) => !Number.isNaN(otherGrids[0][outerCell]));
   const outlineContrast = mean(computeContrasts(grids, overlapBoundary));
+  const interiorContrast = median(computeContrasts(grids, interior));
   return (
     outlineContrast > MIN_OUTLINE_RATIO * mean(computeContrasts(otherGrids, overlapBoundary)) &&
-    median(computeContrasts(grids, interior)) < MAX_INTERIOR_RATIO * outlineContrast
+    interiorContrast < MAX_INTERIOR_RATIO * outlineContrast &&
+    interiorContrast < MAX_DETAIL_RATIO * median(computeContrasts(otherGrids, interior)) + SHADING_CONTRAST
   );
 }
 
 /** The fraction of `shot` in which something hides what `other` shows. */
 function computeObstructedFraction(shot: Shot, other: Shot): number {
-  const exposureDifference = computeExposureDifference(shot, other);
-  if (Math.abs(exposureDifference) > MAX_EXPOSURE_DIFFERENCE) return 0;
-  const gain = Math.exp(exposureDifference);
+  const logGain = computeLogGain(shot, other);
+  if (Math.abs(logGain) > MAX_LOG_GAIN) return 0;
+  const gain = Math.exp(logGain);
   const grids = shot.scene.colourGrids;
   const otherGrids = other.scene.colourGrids.map((grid) => warpGrid(grid, alignPhotos(shot, other)));
   const cellCount = grids[0].length;
   const changedCells = [...grids[0].keys()].filter(
     (cell) =>
-      Math.hypot(...grids.map((grid, channel) => grid[cell] - gain * otherGrids[channel][cell])) >
-      CHANGED_DISTANCE,
+      Math.hypot(
+        ...grids.map((grid, channel) => Math.sqrt(grid[cell]) - Math.sqrt(gain * otherGrids[channel][cell])),
+      ) > CHANGED_DISTANCE,
   );
   if (changedCells.length > MAX_CHANGED_FRACTION * cellCount) return 0;
   const obstructions = findConnectedRegions(changedCells, getGridSide(grids[0])).filter((region) =>

@@ -1,7 +1,8 @@
 import { ramp, sum } from '../../numbers';
+import { compareDetail } from '../scene/detail';
 import { listSceneFrames } from '../scene/sameScene';
 import { combineSeverities } from '../scene/severity';
-import { computeBlurDifference, computeFocusWeights, computeLogBlur } from '../scene/subjectFocus';
+import { computeFocusWeights, computeLogBlur } from '../scene/subjectFocus';
 import type { Check } from '../shot';
 
 const MAX_POINTS = 78;
@@ -20,7 +21,7 @@ const MEASURABLE_WHITE_LEVEL = 130;
 /** Blur on the subject, both in absolute terms and relative to the sharpest frame of the same scene. */
 export const checkSharpness: Check = (shot, set) => {
   const weights = computeFocusWeights(shot, set);
-  const differences = listSceneFrames(shot, set).map((frame) => computeBlurDifference(shot, frame, weights));
+  const differences = listSceneFrames(shot, set).map((frame) => compareDetail(shot, frame, weights).blur);
   const severity = combineSeverities(
     ramp(computeLogBlur(shot, weights), SHARP_LOG_BLUR, BLURRED_LOG_BLUR),
     ramp(Math.max(...differences), NOISE_DIFFERENCE, BLURRED_DIFFERENCE),

@@ -3,15 +3,13 @@ import { listSceneFrames } from '../scene/sameScene';
 import type { Check, Finding, Shot } from '../shot';
 import { checkColourCast } from './colourCast';
 import { checkExposure } from './exposure';
-import { computeNoisePoints } from './noise';
+import { checkNoise } from './noise';
 import { checkSharpness } from './sharpness';
 
 /** The curve maps opinion scores of 75, 60 and 30 to sub-scores of about 92, 80 and 48. */
 const BEST_OPINION_SCORE = 92;
 const MAX_OPINION_POINTS = 95;
 const OPINION_EXPONENT = 1.5;
-/** The opinion model's points differ by up to this much between equal frames of a burst. */
-const OPINION_NOISE_POINTS = 12;
 
 const computeOpinionPoints = ({ scene }: Shot) =>
   MAX_OPINION_POINTS * ramp(scene.opinionScore, BEST_OPINION_SCORE, 0) ** OPINION_EXPONENT;
@@ -19,10 +17,10 @@ const computeOpinionPoints = ({ scene }: Shot) =>
 const sumPoints = (findings: Finding[]) => sum(findings.map(({ points }) => points));
 
 const checkNamedFaults: Check = (shot, set) =>
-  [checkSharpness, checkExposure, checkColourCast].flatMap((check) => check(shot, set));
+  [checkSharpness, checkExposure, checkColourCast, checkNoise].flatMap((check) => check(shot, set));
 
 /**
- * Blur, exposure and colour cast, plus `rough` for the part of the opinion model's points that they leave
+ * Blur, exposure, cast and noise, plus `rough` for the part of the opinion model's points that they leave
  * unexplained. The frames of one scene share the best frame's remainder, so that model noise cannot rank them.
  */
 export const checkTechnicalQuality: Check = (shot, set) => {
@@ -32,9 +30,6 @@ export const checkTechnicalQuality: Check = (shot, set) => {
     0,
     computeOpinionPoints(bestFrame) - sumPoints(checkNamedFaults(bestFrame, [bestFrame])),
   );
-  const ownPoints = computeOpinionPoints(shot) - sumPoints(findings) - OPINION_NOISE_POINTS;
-  return [
-    ...findings,
-    { cause: 'rough', points: Math.max(sharedPoints + computeNoisePoints(shot, set), ownPoints) },
-  ];
+
+  return [...findings, { cause: 'rough', points: sharedPoints }];
 };

@@ -1,25 +1,39 @@
-import { ramp } from '../../numbers';
-import { showsPeople, type Check } from '../shot';
+import { mean, ramp } from '../../numbers';
+import { findBestExposedFrame } from '../scene/relativeExposure';
+import { showsPeople, type Check, type Shot } from '../shot';
 
-const MAX_FLAT_LIGHT_POINTS = 35;
-/** The luma range over the highlight level: a sunlit scene has the first, and fog the second. */
-const FULL_TONAL_RANGE = 0.95;
-const FLAT_TONAL_RANGE = 0.25;
-/** With people, both measures also depend on skin, hair and clothes, so they count this much less. */
-const PEOPLE_FACTOR = 0.3;
-
-export const checkFlatLight: Check = (shot) => {
-  const { lumaPercentiles } = shot.scene.exposure;
-  const tonalRange = (lumaPercentiles[99] - lumaPercentiles[1]) / Math.max(1, lumaPercentiles[99]);
-  const points = MAX_FLAT_LIGHT_POINTS * ramp(tonalRange, FULL_TONAL_RANGE, FLAT_TONAL_RANGE);
-  return [{ cause: 'flat_light', points: showsPeople(shot) ? PEOPLE_FACTOR * points : points }];
-};
-
+const MAX_FLAT_LIGHT_POINTS = 40;
 const MAX_DULL_COLOUR_POINTS = 28;
+/** With people, both measures also depend on skin, hair and clothes, so they count this much less. */
+const PEOPLE_FACTOR = 0.2;
+/** The luma range over the highlight level: a sunlit scene has the first, and fog the second. */
+const TONAL_RANGES = [0.95, 0.25] as const;
+/** The mean magnitude of the coarse fingerprint, for the same two cases. */
+const LOCAL_CONTRASTS = [0.65, 0.15] as const;
 /** About one holiday photo in ten has more colour variety than this. */
-const RICH_VARIETY = 0.5;
+const RICH_VARIETY = 0.6;
 
-export const checkDullColour: Check = (shot) => {
-  const points = MAX_DULL_COLOUR_POINTS * ramp(shot.scene.colour.variety, RICH_VARIETY, 0);
-  return [{ cause: 'dull_colour', points: showsPeople(shot) ? PEOPLE_FACTOR * points : points }];
+function computeFlatness({ scene }: Shot): number {
+  const { lumaPercentiles } = scene.exposure;
+  const tonalRange = (lumaPercentiles[99] - lumaPercentiles[1]) / Math.max(1, lumaPercentiles[99]);
+  const localContrast = mean(scene.fingerprint.coarse.map(Math.abs));
+  return (ramp(tonalRange, ...TONAL_RANGES) + ramp(localContrast, ...LOCAL_CONTRASTS)) / 2;
+}
+
+const computeDullness = ({ scene }: Shot) => ramp(scene.colour.variety, RICH_VARIETY, 0);
+
+/** Flat light and dull colour. Deeper shadows inflate both measures, so no frame beats the best-exposed one. */
+export const checkVividness: Check = (shot, set) => {
+  const frames = [shot, findBestExposedFrame(shot, set)];
+  const factor = showsPeople(shot) ? PEOPLE_FACTOR : 1;
+  return [
+    {
+      cause: 'flat_light',
+      points: factor * MAX_FLAT_LIGHT_POINTS * Math.max(...frames.map(computeFlatness)),
+    },
+    {
+      cause: 'dull_colour',
+      points: factor * MAX_DULL_COLOUR_POINTS * Math.max(...frames.map(computeDullness)),
+    },
+  ];
 };

@@ -26,3 +26,10 @@ export const findClearestCopy = <T extends Measurements>(photo: T, set: T[]): T 
     set.filter((other) => isSameFrame(photo, other)),
     ({ scene }) => scene.opinionScore,
   ) ?? photo;
+
+/** The photos of `set` that a chain of same-scene pairs connects to `photo`, including `photo`. */
+export function listSeriesFrames<T extends Measurements>(photo: T, set: T[]): T[] {
+  const series = new Set([photo]);
+  for (const member of series) for (const frame of listSceneFrames(member, set)) series.add(frame);
+  return [...series];
+}

@@ -1,6 +1,6 @@
 import { area, boundsOf, corners, frameOf, intersection, padded, type Box } from '../../geometry';
 import { maxBy } from '../../numbers';
-import type { ObjectKind } from '../../vision/scene';
+import type { DetectedObject, ObjectKind } from '../../vision/scene';
 import { showsPeople, type Shot } from '../shot';
 import { alignPhotos } from './alignment';
 import { findClearestCopy } from './sameScene';
@@ -11,24 +11,31 @@ import { mapBox } from './transform';
 const ANIMAL_KINDS: ObjectKind[] = [
   'cat', 'dog', 'bird', 'horse', 'sheep', 'cow', 'elephant', 'bear', 'zebra', 'giraffe', 'teddy bear',
 ];
+/** Detections that surround or carry an object and are not its subject. */
+const SURROUNDING_KINDS: ObjectKind[] = ['person', 'dining table', 'bed', 'couch'];
+/** The detector knows few kinds of object, so a smaller detection is often not the real subject. */
+const MIN_OBJECT_AREA_FRACTION = 0.15;
 /** Below this, a detection is as often wrong as right. */
 const MIN_CONFIDENCE = 0.3;
 /** The padding that extends a face box over the hair and neck, in face widths. */
 const HEAD_PADDING = 0.35;
 
-function isSubjectKind(kind: ObjectKind, shot: Shot): boolean {
+function isPossibleSubject({ kind, box, confidence }: DetectedObject, shot: Shot): boolean {
+  if (confidence < MIN_CONFIDENCE) return false;
   if (showsPeople(shot)) return kind === 'person';
   if (shot.contentType === 'pet') return ANIMAL_KINDS.includes(kind);
-  return shot.contentType === 'object' && kind !== 'person';
+  return (
+    shot.contentType === 'object' &&
+    !SURROUNDING_KINDS.includes(kind) &&
+    area(box) >= MIN_OBJECT_AREA_FRACTION * area(shot)
+  );
 }
 
 /** The detector's box for the main subject. Copies share one box, so that detection noise cannot rank them. */
 export function findDetectedSubject(shot: Shot, set: Shot[]): Box | undefined {
   const clearestCopy = findClearestCopy(shot, set);
   const subject = maxBy(
-    clearestCopy.scene.objects.filter(
-      ({ kind, confidence }) => confidence >= MIN_CONFIDENCE && isSubjectKind(kind, shot),
-    ),
+    clearestCopy.scene.objects.filter((detection) => isPossibleSubject(detection, shot)),
     ({ box, confidence }) => confidence * Math.sqrt(area(box)),
   );
   return subject && intersection(mapBox(subject.box, alignPhotos(clearestCopy, shot)), frameOf(shot));

@@ -1,54 +1,62 @@
-import type { Pixels } from '../image';
 import { dot, mean, quantile } from '../../numbers';
+import type { Pixels } from '../image';
 
-/** None of these changes with exposure. */
+/** Both values are independent of the exposure gain. */
 export interface Colour {
-  /** How far the colours spread, over the mean level: 0 for grey or one tint, about 0.5 for a flower bed. */
+  /** The spread of chroma after grey-world balancing: 0 for grey or one tint, about 0.5 for a flower bed. */
   variety: number;
-  /** How far the light is from white, as a log ratio of channels: about 0.3 under an uncorrected lamp. */
+  /** The light's distance from white, as a log ratio of channels: about 0.3 under an uncorrected lamp. */
   cast: number;
 }
 
-/** An even spread of a photo's pixels, a channel an array. */
-export type Samples = Record<'red' | 'green' | 'blue', Float32Array>;
+/** Evenly spaced pixels, with one array per channel. */
+export type ColourSamples = Record<'red' | 'green' | 'blue', Float32Array>;
 
 /** A prime, so that the samples form no columns. */
-const SAMPLE_STEP = 37;
+const SAMPLE_STRIDE = 37;
 /** Added to levels before dividing by them, since the darkest have no reliable colour. */
-const DARK_FLOOR = 4;
+const LEVEL_OFFSET = 4;
 
-export function samplesOf({ rgb }: Pixels): Samples {
-  const count = Math.floor(rgb.length / 3 / SAMPLE_STEP);
+export function sampleColours({ rgb }: Pixels): ColourSamples {
+  const sampleCount = Math.floor(rgb.length / 3 / SAMPLE_STRIDE);
   const [red, green, blue] = [0, 1, 2].map((channel) =>
-    new Float32Array(count).map((_, i) => rgb[3 * i * SAMPLE_STEP + channel]),
+    new Float32Array(sampleCount).map((_, index) => rgb[3 * index * SAMPLE_STRIDE + channel]),
   );
   return { red, green, blue };
 }
 
-export const deviation = (values: Float32Array): number =>
+export const computeDeviation = (values: Float32Array): number =>
   Math.sqrt(Math.max(0, dot(values, values) / values.length - mean(values) ** 2));
 
-/** Red against green, and yellow against blue. */
-export const opponents = ({ red, green, blue }: Samples): Float32Array[] => [
-  red.map((level, i) => level - green[i]),
-  blue.map((level, i) => (red[i] + green[i]) / 2 - level),
+/** Red minus green, and yellow minus blue. */
+export const computeOpponentChannels = ({ red, green, blue }: ColourSamples): Float32Array[] => [
+  red.map((level, index) => level - green[index]),
+  blue.map((level, index) => (red[index] + green[index]) / 2 - level),
 ];
 
-/** A colour's distance from grey along the warm and the green axis. */
-function tintOf(levels: number[]): number[] {
-  const [red, green, blue] = levels.map((level) => Math.log(level + DARK_FLOOR));
+/** A colour's distance from grey along the warm axis and the green axis. */
+function computeTint(levels: number[]): number[] {
+  const [red, green, blue] = levels.map((level) => Math.log(level + LEVEL_OFFSET));
   return [(red - blue) / Math.SQRT2, (2 * green - red - blue) / Math.sqrt(6)];
 }
 
-/** A red wall tints the average but not the highlights. Only what both share is the light's. */
-function castOf({ red, green, blue }: Samples): number {
-  const overall = tintOf([red, green, blue].map(mean));
-  const highlights = tintOf([red, green, blue].map((levels) => quantile(levels, 0.97)));
-  const longer = Math.max(Math.hypot(...overall), Math.hypot(...highlights));
-  return longer && Math.max(0, dot(overall, highlights) / longer);
+/** A red wall tints the mean but not the highlights, so only the tint that both share is attributed to the light. */
+function computeCast({ red, green, blue }: ColourSamples): number {
+  const meanTint = computeTint([red, green, blue].map(mean));
+  const highlightTint = computeTint([red, green, blue].map((levels) => quantile(levels, 0.97)));
+  const maxLength = Math.max(Math.hypot(...meanTint), Math.hypot(...highlightTint));
+  return maxLength && Math.max(0, dot(meanTint, highlightTint) / maxLength);
 }
 
-export function measureColour(samples: Samples): Colour {
-  const level = mean(Object.values(samples).map(mean)) + DARK_FLOOR;
-  return { variety: Math.hypot(...opponents(samples).map(deviation)) / level, cast: castOf(samples) };
+function computeVariety(samples: ColourSamples): number {
+  const [red, green, blue] = [samples.red, samples.green, samples.blue].map((levels) => {
+    const meanLevel = mean(levels) + LEVEL_OFFSET;
+    return levels.map((level) => level / meanLevel);
+  });
+  return Math.hypot(...computeOpponentChannels({ red, green, blue }).map(computeDeviation));
 }
+
+export const measureColour = (samples: ColourSamples): Colour => ({
+  variety: computeVariety(samples),
+  cast: computeCast(samples),
+});

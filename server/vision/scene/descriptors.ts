@@ -1,5 +1,5 @@
 import { mean } from '../../numbers';
-import { deviation, opponents, type Samples } from './colour';
+import { computeDeviation, computeOpponentChannels, type ColourSamples } from './colour';
 import type { Exposure } from './exposure';
 import { TILES_PER_SIDE, type Tile } from './tiles';
 
@@ -62,13 +62,16 @@ export function describeExposure(exposure: Exposure): number[] {
   ];
 }
 
-export function describeColour(samples: Samples): number[] {
+export function describeColour(samples: ColourSamples): number[] {
   const { red, green, blue } = samples;
   const minChannel = red.map((level, index) => Math.min(level, green[index], blue[index]));
   const chroma = red.map((level, index) => Math.max(level, green[index], blue[index]) - minChannel[index]);
   const saturation = chroma.map((value, index) => value / (value + minChannel[index] + 10));
   return [
-    ...opponents(samples).flatMap((values) => [mean(values), Math.sqrt(deviation(values))]),
+    ...computeOpponentChannels(samples).flatMap((values) => [
+      mean(values),
+      Math.sqrt(computeDeviation(values)),
+    ]),
     ...computeQuantiles(chroma).map(Math.sqrt),
     ...computeQuantiles(saturation),
     ...computeQuantiles(minChannel).slice(0, 2),

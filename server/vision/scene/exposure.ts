@@ -1,4 +1,4 @@
-import { ramp } from '../../numbers';
+import { mean, ramp } from '../../numbers';
 import type { Pixels } from '../image';
 import type { Thumbnail } from './thumbnail';
 
@@ -13,13 +13,14 @@ export interface Exposure {
   peakLevel: number;
   /** The fraction of pixels at `whiteLevel` in every channel. It does not change when a photo is darkened. */
   clippedFraction: number;
+  /** The same for pixels at `whiteLevel` in at least one channel. */
+  channelClippedFraction: number;
   /** The mean depth of the pixels below mid-grey: 0 with no shadows, 1 for a black photo. */
   shadowDepth: number;
 }
 
 /** JPEG ringing leaves a clipped area above this fraction of its true level. */
 const CLIPPING_RATIO = 0.96;
-export const CLIPPED_LEVEL = 255 * CLIPPING_RATIO;
 /** An 18% grey in sRGB. */
 const MID_GREY = 118;
 
@@ -38,10 +39,11 @@ export function measureExposure({ rgb }: Pixels): Exposure {
     maxChannelHistogram[Math.max(rgb[offset], rgb[offset + 1], rgb[offset + 2])]++;
   }
   const findLuma = (percentile: number) => findPercentile(lumaHistogram, pixelCount, percentile);
-  const computeMean = (mapLuma: (luma: number) => number) =>
-    lumaHistogram.reduce((total, count, luma) => total + count * mapLuma(luma), 0) / pixelCount;
+  const computeMean = (mapLevel: (level: number) => number, histogram = lumaHistogram) =>
+    histogram.reduce((total, count, level) => total + count * mapLevel(level), 0) / pixelCount;
   const whiteLevel = findPercentile(maxChannelHistogram, pixelCount, 99.5);
   const meanLuma = computeMean((luma) => luma);
+  const countClipped = (level: number) => Number(level > whiteLevel * CLIPPING_RATIO);
   return {
     meanLuma,
     lumaDeviation: Math.sqrt(computeMean((luma) => (luma - meanLuma) ** 2)),
@@ -54,13 +56,21 @@ export function measureExposure({ rgb }: Pixels): Exposure {
     },
     whiteLevel,
     peakLevel: findPercentile(maxChannelHistogram, pixelCount, 99.95),
-    clippedFraction: computeMean((luma) => Number(luma > whiteLevel * CLIPPING_RATIO)),
+    clippedFraction: computeMean(countClipped),
+    channelClippedFraction: computeMean(countClipped, maxChannelHistogram),
     shadowDepth: computeMean((luma) => ramp(luma, MID_GREY, 0)),
   };
 }
 
-/** The fraction of the photo's upper half that is pure white. */
-export function measureClippedSky({ luma }: Thumbnail): number {
-  const upperHalf = luma.subarray(0, luma.length / 2);
-  return upperHalf.filter((level) => level > CLIPPED_LEVEL).length / upperHalf.length;
+/** The dimmest channel over the white level: a pale blue sky has the first, and a clipped one the second. */
+const PALE_SKY_RANGE = [0.65, 0.98] as const;
+
+/** The fraction of the photo's upper half that is washed out. It does not change when a photo is darkened. */
+export function measureWhiteSky({ red, green, blue }: Thumbnail, whiteLevel: number): number {
+  const whiteness = red
+    .subarray(0, red.length / 2)
+    .map((level, cell) =>
+      ramp(Math.min(level, green[cell], blue[cell]) / Math.max(1, whiteLevel), ...PALE_SKY_RANGE),
+    );
+  return mean(whiteness);
 }

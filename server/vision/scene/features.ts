@@ -1,5 +1,5 @@
 import type { Image } from '../image';
-import { samplesOf } from './colour';
+import { sampleColours } from './colour';
 import { describeColour, describeDetail, describeExposure } from './descriptors';
 import { detect } from './detector';
 import { measureExposure } from './exposure';
@@ -11,7 +11,7 @@ export async function measureFeatures(image: Image) {
   const preview = previewOf(image);
   const { objects, textures: textureFeatures, things: contentFeatures } = await detect(preview, image);
   const exposure = measureExposure(preview);
-  const samples = samplesOf(preview);
+  const samples = sampleColours(preview);
   const tiles = measureTiles(image);
   const pixelFeatures = [...describeDetail(tiles), ...describeExposure(exposure), ...describeColour(samples)];
   return { preview, samples, objects, exposure, tiles, pixelFeatures, textureFeatures, contentFeatures };

@@ -1,17 +1,13 @@
 import { mean, quantile } from '../../numbers';
-import type { Tile } from './tiles';
+import { NOISE_GAIN, type Tile } from './tiles';
 
 /** The input of the blur model, per tile. */
-export interface FocusFeatures {
+interface FocusFeatures {
   tileFeatures: number[][];
   /** From 0 for a uniform tile, whose blur cannot be measured, to 1 for a tile with strong contrast. */
   confidences: Float32Array;
-  /** The standard deviation of luma in the smoothest tiles. Texture that fills the photo also raises it. */
-  noiseLevel: number;
 }
 
-/** The second difference of white noise has this multiple of its variance. */
-const NOISE_GAIN = 6;
 /** Most photos are smooth in at least this fraction of their tiles. */
 const SMOOTH_TILE_FRACTION = 0.15;
 /** The second-difference energy that rounding and JPEG blocks leave in a smooth area. */
@@ -46,6 +42,5 @@ export function computeFocusFeatures(tiles: Tile[], whiteLevel: number): FocusFe
       signalVariances,
       (variance) => variance ** 2 / (variance ** 2 + halfConfidenceVariance ** 2),
     ),
-    noiseLevel: Math.sqrt(noiseVariance),
   };
 }

@@ -1,10 +1,11 @@
 import type { Image } from '../image';
 import { measureColour, type Colour } from './colour';
-import { measureClippedSky, type Exposure } from './exposure';
+import { measureWhiteSky, type Exposure } from './exposure';
 import { measureFeatures } from './features';
 import { computeFingerprint, type Fingerprint } from './fingerprint';
 import { computeFocusFeatures } from './focus';
 import { predictLinear } from './linearModel';
+import { measureNoise } from './noise';
 import type { DetectedObject } from './objects';
 import { computeOrientationHistogram } from './orientation';
 import { downsampleGrid, type SquareGrid } from './squareGrid';
@@ -21,13 +22,13 @@ export interface SceneMeasurements {
   objects: DetectedObject[];
   /** About 1 for the matching type and 0 for the others. Meaningful only for a photo without people. */
   contentScores: Record<'landscape' | 'pet' | 'object', number>;
-  exposure: Exposure & Record<'mean' | 'lights', number>;
-  /** The fraction of the upper half that is pure white. */
-  clippedSkyFraction: number;
+  exposure: Exposure;
+  /** The fraction of the upper half that is washed out to white. */
+  whiteSkyFraction: number;
   colour: Colour;
   /** Per tile: the natural logarithm of the blur radius in pixels, and the 0–1 confidence in it. */
-  focus: Record<'logBlurRadii' | 'confidences' | 'sharpness', SquareGrid>;
-  /** The standard deviation of luma in the smoothest tiles. */
+  focus: Record<'logBlurRadii' | 'confidences', SquareGrid>;
+  /** The standard deviation of luma noise, in levels. */
   noiseLevel: number;
   /** The predicted mean opinion score for technical quality: about 25 is poor and 75 is good. */
   opinionScore: number;
@@ -40,7 +41,7 @@ export interface SceneMeasurements {
 export async function measureScene(image: Image): Promise<SceneMeasurements> {
   const { preview, samples, objects, exposure, tiles, pixelFeatures, textureFeatures, contentFeatures } =
     await measureFeatures(image);
-  const { tileFeatures, confidences, noiseLevel } = computeFocusFeatures(tiles, exposure.whiteLevel);
+  const { tileFeatures, confidences } = computeFocusFeatures(tiles, exposure.whiteLevel);
   const logBlurRadii = Float32Array.from(tileFeatures, (features) => predictLinear(blurModel, features));
   const thumbnail = createThumbnail(preview);
   return {
@@ -50,11 +51,11 @@ export async function measureScene(image: Image): Promise<SceneMeasurements> {
       pet: predictLinear(contentModels.pet, contentFeatures),
       object: predictLinear(contentModels.object, contentFeatures),
     },
-    exposure: { ...exposure, mean: exposure.meanLuma, lights: exposure.lumaPercentiles[90] },
-    clippedSkyFraction: measureClippedSky(thumbnail),
+    exposure,
+    whiteSkyFraction: measureWhiteSky(thumbnail, exposure.whiteLevel),
     colour: measureColour(samples),
-    focus: { logBlurRadii, confidences, sharpness: logBlurRadii.map((value) => Math.exp(-value)) },
-    noiseLevel,
+    focus: { logBlurRadii, confidences },
+    noiseLevel: measureNoise(tiles),
     opinionScore: predictLinear(qualityModel, [...pixelFeatures, ...textureFeatures]),
     fingerprint: computeFingerprint(thumbnail.luma),
     colourGrids: [thumbnail.red, thumbnail.green, thumbnail.blue].map(downsampleGrid),

@@ -1,6 +1,8 @@
 import type { Image } from '../image';
 
 export const TILES_PER_SIDE = 12;
+/** The second difference of white noise has this multiple of its variance. */
+export const NOISE_GAIN = 6;
 
 /**
  * `fine`, `medium` and `coarse` are the mean squared second differences of luma over 1, 2 and 4 pixels, each

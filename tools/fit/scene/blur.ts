@@ -42,7 +42,7 @@ export const BLUR_FIT: Fit = {
       const variants = [
         { copy: jpeg, addedSigma: 0 },
         { copy: await darkened(jpeg, 0.4), addedSigma: 0 },
-        { copy: await createNoisyCopy(jpeg, 4 + (index % 12)), addedSigma: 0 },
+        { copy: await createNoisyCopy(jpeg, 4 + (index % 22)), addedSigma: 0 },
         { copy: await blurred(jpeg, sigma), addedSigma: sigma },
         { copy: await createNoisyCopy(await blurred(jpeg, sigma), 4), addedSigma: sigma },
         { copy: await createMotionBlurredCopy(jpeg, length), addedSigma: length / MOTION_LENGTH_PER_SIGMA },
