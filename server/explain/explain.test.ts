@@ -11,7 +11,7 @@ const faceBox = (person) => ({ x: 100 * person, y: 50, width: 50, height: 50 });
 
 function createJudgement(
   findingTuples,
-  { subjectCount = 1, eyes = 'open', faceCount = null, ...overrides } = {},
+  { subjectCount = 1, missing = [], eyes = 'open', faceCount = null, ...overrides } = {},
 ) {
   const contentType = ['landscape', 'single'][subjectCount] ?? 'group';
   const subjects = Array.from({ length: subjectCount }, (_, i) => ({
@@ -27,7 +27,7 @@ function createJudgement(
   }));
   return {
     ...scorePhoto(findings, contentType, {}),
-    shot: { width: 1000, height: 500, contentType, hint: { faceCount }, people: { subjects } },
+    shot: { width: 1000, height: 500, contentType, hint: { faceCount }, people: { subjects, missing } },
     flaws: findings.flatMap(({ cause }) => CAUSES[cause].flaw ?? []),
     duplicateOfRank: null,
     ...overrides,
@@ -81,6 +81,12 @@ test('a reason says who in the group it is about', () => {
   assert.match(blink(4), /^Someone in the middle/);
   assert.match(blink(2), /^Someone is blinking/);
   assert.match(blink(1, 2), /^More than one/);
+});
+
+test('a reason gives no position when a subject is missing', () => {
+  const loser = createJudgement([['eyes_shut', 40, 1]], { subjectCount: 3, missing: [4] });
+  const [, loserReason] = reasons(createJudgement([], { subjectCount: 4 }), loser);
+  assert.match(loserReason, /^Someone is blinking/);
 });
 
 test('a reason names the largest difference from the winner, not a fault that they share', () => {

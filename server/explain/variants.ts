@@ -12,12 +12,14 @@ export const getGroupVariants = ({ shot }: Judgement): Variant[] =>
 
 /** Sentence variants that identify the subjects affected by `cause`, most specific first. Left is the photo's left. */
 export function getSubjectVariants(photo: Judgement, cause: Cause): Variant[] {
-  const { subjects } = photo.shot.people;
+  const { subjects, missing } = photo.shot.people;
   const affectedSubjects = subjects.filter(({ person }) =>
     photo.findings.some((finding) => finding.cause === cause && finding.person === person),
   );
   if (subjects.length < 2 || affectedSubjects.length === 0) return getGroupVariants(photo);
   if (affectedSubjects.length > 1) return ['several', 'group'];
+  // A subject whose face is occluded may still be in the frame, further left or right than the visible faces.
+  if (missing.length > 0) return ['group'];
 
   const centreXs = subjects.map(({ face }) => centre(face.box).x);
   const relativeX = ramp(
