@@ -1,5 +1,5 @@
 import { clamp, ramp } from '../../numbers';
-import type { Face } from '../../vision/faces';
+import { isSameScene } from '../scene/sameScene';
 import { computeHintStrength } from './eyeHints';
 import { computeEyeOpenness } from './eyeOpenness';
 import {
@@ -9,7 +9,7 @@ import {
   computeSizeVisibility,
 } from './eyeVisibility';
 import { computePoseDifference } from './similarity';
-import type { EyeAssessment, Track } from './types';
+import type { EyeAssessment, Observation, Track } from './types';
 
 /** The `blink` from which eyes are closed. */
 export const CLOSED_BLINK = 0.5;
@@ -23,10 +23,14 @@ type Range = [number, number];
 const MIN_OPENNESS: Range = [0.095, 0.17];
 /** Nine in ten fully shut eyes measure below this. */
 const SHUT_OPENNESS = 0.17;
+/** A reading this close below its threshold is called half shut, and costs less than a certain blink. */
+const MIN_HALF_SHUT_RANGE = 0.04;
 /** Openness above this is open in anyone, so that one wide-eyed frame does not turn the others into blinks. */
 const MAX_HALF_SHUT_OPENNESS = 0.325;
 /** By comparability: the fraction of their own reference frame's openness below which a person's eyes are closed. */
 const CLOSED_RATIO: Range = [0.52, 0.83];
+/** Between scenes the light differs and the match is less certain, so comparability stops here. */
+const OTHER_SCENE_COMPARABILITY = 0.6;
 /** By eye resolution: the openness that a certain hint removes. It never takes wide open eyes to closed. */
 const HINT_OPENNESS: Range = [0.07, 0.04];
 /** The phone reads some narrow eyes as closed in every frame, so this fraction of a constant hint is ignored. */
@@ -36,8 +40,7 @@ const MIN_CONFIRMING_HINT = 0.5;
 /** Openness varies by about this much between frames of the same open eyes on a small face. */
 const OPENNESS_NOISE = 0.1;
 
-interface EyeReading {
-  face: Face;
+interface EyeReading extends Observation {
   /** Includes the phone's hint. */
   openness: number;
   visibility: number;
@@ -47,15 +50,19 @@ interface EyeReading {
 const interpolate = ([start, end]: Range, fraction: number) => start + (end - start) * fraction;
 
 function readEyes(track: Track): EyeReading[] {
+  const frames = track.map(({ face }) => face);
   const hintStrengths = track.map(computeHintStrength);
   const constantHint = track.length > 1 ? CONSTANT_HINT_DISCOUNT * Math.min(...hintStrengths) : 0;
   return track.map((observation, index) => {
     const { face } = observation;
     const hintOffset =
       (hintStrengths[index] - constantHint) * interpolate(HINT_OPENNESS, computeEyeResolution(face));
-    const visibilityAtAnySize = Math.min(computeLineOfSight(observation), computeDetailVisibility(face));
+    const visibilityAtAnySize = Math.min(
+      computeLineOfSight(observation),
+      computeDetailVisibility(face, frames),
+    );
     return {
-      face,
+      ...observation,
       openness: computeEyeOpenness(face) - hintOffset,
       visibility: Math.min(visibilityAtAnySize, computeSizeVisibility(face)),
       isReadableWithHint:
@@ -65,8 +72,12 @@ function readEyes(track: Track): EyeReading[] {
 }
 
 /** 1 if only the lids can explain lower openness than in `reference`; 0 if size, a smile, pose or image quality can. */
-const computeComparability = (face: Face, reference: Face): number =>
+const computeComparability = (
+  { face, photo }: Observation,
+  { face: reference, photo: referencePhoto }: Observation,
+): number =>
   Math.min(
+    isSameScene(photo, referencePhoto) ? 1 : OTHER_SCENE_COMPARABILITY,
     computeEyeResolution(face),
     computeEyeResolution(reference),
     ramp(face.expression.smile, 0.8, 0.3),
@@ -75,16 +86,17 @@ const computeComparability = (face: Face, reference: Face): number =>
     ramp(face.light.underlit - reference.light.underlit, 0.6, 0.2),
   );
 
-function computeBlink({ face, openness }: EyeReading, reference: EyeReading): number {
+function computeBlink(reading: EyeReading, reference: EyeReading): number {
+  const { face, openness } = reading;
   const minOpenness = interpolate(MIN_OPENNESS, computeEyeResolution(face));
-  const ratio = interpolate(CLOSED_RATIO, computeComparability(face, reference.face));
+  const ratio = interpolate(CLOSED_RATIO, computeComparability(reading, reference));
   const threshold = clamp(ratio * reference.openness, minOpenness, MAX_HALF_SHUT_OPENNESS);
   if (openness >= threshold) {
     const openRange = Math.max(reference.openness - threshold, OPENNESS_NOISE);
     return (CLOSED_BLINK * (reference.openness - openness)) / openRange;
   }
-  if (openness <= SHUT_OPENNESS) return 1;
-  return interpolate([CLOSED_BLINK, 1], ramp(openness, threshold, SHUT_OPENNESS));
+  const shutOpenness = Math.min(SHUT_OPENNESS, threshold - MIN_HALF_SHUT_RANGE);
+  return interpolate([CLOSED_BLINK, 1], ramp(openness, threshold, shutOpenness));
 }
 
 /** Judges one person's eyes in each of their frames, against an absolute threshold and their own best frame. */

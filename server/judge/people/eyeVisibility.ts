@@ -13,7 +13,9 @@ const YAW_RANGE: Range = [56, 42];
 const LENS_OPACITY_RANGE: Range = [0.72, 0.62];
 /** Blur erases the lids of a small face long before those of a large one. Read from blurred copies of open eyes. */
 const MIN_SHARPNESS = { smallFace: 0.3, largeFace: 0.05 };
-const SHARPNESS_MARGIN = 0.1;
+/** Relative to the person's sharpest frame. Below this, sideways motion smears an open eye into a line. */
+const MIN_RELATIVE_SHARPNESS = { smallFace: 0.56, largeFace: 0.2 };
+const SHARPNESS_MARGIN = 0.08;
 /** Skin highlight luma times face width. Below this, JPEG quantisation flattens the iris of a dark, small face. */
 const SIGNAL_RANGE: Range = [1000, 2000];
 
@@ -22,12 +24,21 @@ export const computeEyeResolution = ({ box }: Face): number => ramp(box.width, 5
 
 export const computeSizeVisibility = ({ box }: Face): number => ramp(box.width, ...FACE_WIDTH_RANGE);
 
-/** 0 where blur or darkness has erased the eyes. */
-export function computeDetailVisibility(face: Face): number {
-  const { smallFace, largeFace } = MIN_SHARPNESS;
-  const minSharpness = smallFace + (largeFace - smallFace) * computeEyeResolution(face);
+function rateSharpness(
+  face: Face,
+  sharpness: number,
+  { smallFace, largeFace }: typeof MIN_SHARPNESS,
+): number {
+  const threshold = smallFace + (largeFace - smallFace) * computeEyeResolution(face);
+  return ramp(sharpness, threshold - SHARPNESS_MARGIN, threshold + SHARPNESS_MARGIN);
+}
+
+/** 0 where blur or darkness has erased the eyes. `frames` are all faces of the same person. */
+export function computeDetailVisibility(face: Face, frames: Face[]): number {
+  const maxSharpness = Math.max(Number.EPSILON, ...frames.map(({ sharpness }) => sharpness));
   return Math.min(
-    ramp(face.sharpness, minSharpness - SHARPNESS_MARGIN, minSharpness + SHARPNESS_MARGIN),
+    rateSharpness(face, face.sharpness, MIN_SHARPNESS),
+    rateSharpness(face, face.sharpness / maxSharpness, MIN_RELATIVE_SHARPNESS),
     ramp(face.light.highlightLuma * face.box.width, ...SIGNAL_RANGE),
   );
 }

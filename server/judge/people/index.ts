@@ -3,7 +3,7 @@ import { mean } from '../../numbers';
 import { isRealPerson } from './depictions';
 import { assessEyes } from './eyeState';
 import { matchFaces } from './match';
-import { findMissingTracks } from './missing';
+import { findMissingTracks, isAtMissingPosition } from './missing';
 import { selectSubjectTracks } from './subjects';
 import type { HintedPhoto, PhotoPeople, Track } from './types';
 
@@ -27,12 +27,17 @@ export function identifyPeople(photos: HintedPhoto[]): PhotoPeople[] {
     }));
   });
 
-  return photos.map((photo) => ({
-    subjects: subjects
-      .filter((entry) => entry.photo === photo)
-      .map(({ subject }) => subject)
-      .sort((a, b) => centre(a.face.box).x - centre(b.face.box).x),
-    bystanders: bystanders.filter((entry) => entry.photo === photo).map(({ face }) => face),
-    missing: findMissingTracks(photo, photos, subjectTracks).map(getPersonNumber),
-  }));
+  return photos.map((photo) => {
+    const missingTracks = findMissingTracks(photo, photos, subjectTracks);
+    return {
+      subjects: subjects
+        .filter((entry) => entry.photo === photo)
+        .map(({ subject }) => subject)
+        .sort((a, b) => centre(a.face.box).x - centre(b.face.box).x),
+      bystanders: bystanders
+        .filter((entry) => entry.photo === photo && !isAtMissingPosition(entry, missingTracks))
+        .map(({ face }) => face),
+      missing: missingTracks.map(getPersonNumber),
+    };
+  });
 }

@@ -6,7 +6,7 @@ import type { HintedPhoto, Observation, Track } from './types';
 
 /** A matching pair joins two tracks unless their pairs average below this, so one look-alike cannot chain people. */
 const MIN_MEAN_LOG_ODDS = -1;
-/** In frames of one group, the faces that remain unmatched are probably the same people, turned or blurred. */
+/** In two photos of one group, the faces that remain unmatched are probably the same people, turned or blurred. */
 const MIN_LOG_ODDS_IN_GROUP = -3;
 
 interface ObservationPair {
@@ -53,7 +53,8 @@ export function matchFaces(photos: HintedPhoto[]): Track[] {
   const tracks = mergeTracks(singleFaceTracks, clearPairs, MIN_MEAN_LOG_ODDS);
 
   const isSameGroup = (photo: HintedPhoto, other: HintedPhoto) =>
-    isSameScene(photo, other) && tracks.some((track) => isInPhoto(track, photo) && isInPhoto(track, other));
+    (isSameScene(photo, other) || photo.faces.length === other.faces.length) &&
+    tracks.some((track) => isInPhoto(track, photo) && isInPhoto(track, other));
   const groupPairs = pairs.filter(
     ({ first, second, logOdds }) => logOdds > MIN_LOG_ODDS_IN_GROUP && isSameGroup(first.photo, second.photo),
   );

@@ -1,5 +1,6 @@
 import { isInPhoto, listOtherFrames } from './frames';
-import type { HintedPhoto, Track } from './types';
+import { computePositionAgreement } from './similarity';
+import type { HintedPhoto, Observation, Track } from './types';
 
 /** The subjects who are in at least half the frames of `photo`'s scene and group, and not in `photo`. */
 export function findMissingTracks(
@@ -25,3 +26,7 @@ export function findMissingTracks(
     .sort((a, b) => countFrames(b) - countFrames(a))
     .slice(0, maxMissingCount);
 }
+
+/** An unmatched face where a missing subject stood is probably that subject, obscured, and is not a passer-by. */
+export const isAtMissingPosition = (observation: Observation, missingTracks: Track[]): boolean =>
+  missingTracks.flat().some((other) => computePositionAgreement(observation, other) > 0);

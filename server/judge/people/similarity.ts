@@ -1,7 +1,7 @@
 import { centre, distance } from '../../geometry';
 import { clamp, dot, mean, ramp } from '../../numbers';
 import type { Face } from '../../vision/faces';
-import type { FaceProportions, Rgb } from '../../vision/faces/appearance';
+import type { Appearance, FaceProportions, Rgb } from '../../vision/faces/appearance';
 import { isSameScene } from '../scene/sameScene';
 import type { Observation } from './types';
 
@@ -13,17 +13,19 @@ interface Cue {
   max: number;
 }
 
+type Cues = Record<'gradients' | 'proportions' | 'skin' | 'hair' | 'clothing', Cue>;
+
 // Each `neutral` lies between the distances of same-person and different-person pairs in bursts and studio portraits.
-const SAME_SCENE_CUES = {
+const SAME_SCENE_CUES: Cues = {
   gradients: { neutral: 0.17, slope: 18, min: -6, max: 3 },
   proportions: { neutral: 1.2, slope: 2, min: -4, max: 1.5 },
   skin: { neutral: 0.06, slope: 20, min: -1.5, max: 0.5 },
   hair: { neutral: 0.07, slope: 35, min: -2, max: 1.5 },
   clothing: { neutral: 0.095, slope: 30, min: -4, max: 2 },
-} satisfies Record<string, Cue>;
+};
 
 /** On another day the light and the clothes differ, so a colour mismatch says little. */
-const OTHER_SCENE_CUES: typeof SAME_SCENE_CUES = {
+const OTHER_SCENE_CUES: Cues = {
   gradients: { ...SAME_SCENE_CUES.gradients, neutral: 0.27 },
   proportions: SAME_SCENE_CUES.proportions,
   skin: { ...SAME_SCENE_CUES.skin, min: 0 },
@@ -40,7 +42,7 @@ const PROPORTION_DEVIATIONS: [keyof FaceProportions, number][] = [
 ];
 
 /** One person's gradient distance grows by about this much per degree of head rotation. */
-const GRADIENT_DISTANCE_PER_DEGREE = 0.02;
+const GRADIENT_DISTANCE_PER_DEGREE = 0.016;
 /** In degrees. The mesh's pose differs by this much between two people who face the same way. */
 const POSE_NOISE = 6;
 /** It is also about this much larger between faces without detail. */
@@ -48,16 +50,16 @@ const LOW_DETAIL_GRADIENT_DISTANCE = 0.12;
 /** Less than a mismatch of clothing takes away, so that position alone never matches two people. */
 const SAME_POSITION_LOG_ODDS = 2.5;
 /** People mostly compare photos of one person. Two faces from groups in different scenes are seldom one person. */
-const PRIOR_LOG_ODDS = { mainFaces: 1, sameScene: 0, otherScene: -1.5 };
+const PRIOR_LOG_ODDS = { mainFaces: 1, sameScene: 0, otherScene: -1 };
 /** A face is its photo's main face if every other is narrower than this fraction of it. */
 const MAIN_FACE_RATIO = 0.6;
 
 const toLogOdds = (value: number, { neutral, slope, min, max }: Cue) =>
   clamp((neutral - value) * slope, min, max);
 
-/** In degrees of yaw and pitch. Roll does not count, since every crop is rotated upright. */
-export const computePoseDifference = (first: Face, second: Face): number =>
-  Math.hypot(first.head.yaw - second.head.yaw, first.head.pitch - second.head.pitch);
+/** In degrees. Roll counts half: every crop is rotated upright, but the hair and the shadows move. */
+export const computePoseDifference = ({ head: first }: Face, { head: second }: Face): number =>
+  Math.hypot(first.yaw - second.yaw, first.pitch - second.pitch, (first.roll - second.roll) / 2);
 
 function computeColourDistance(first: Rgb, second: Rgb): number {
   const red = first[0] - second[0];
@@ -86,8 +88,31 @@ function computeProportionDistance(first: FaceProportions, second: FaceProportio
 /** From 0 for a face that is too small or blurred to show its shape, to 1. */
 const computeDetail = ({ box, sharpness }: Face) => ramp(box.width, 30, 100) * ramp(sharpness, 0.1, 0.6);
 
+/** `reliability` is 1 for two large, sharp faces in the same pose, and 0 where their shapes cannot be compared. */
+function compareFaces(first: Face, second: Face, cues: Cues) {
+  const poseDifference = computePoseDifference(first, second);
+  const poseAgreement = ramp(poseDifference, 35, 15);
+  const detail = Math.min(computeDetail(first), computeDetail(second));
+  const focus = ramp(Math.min(first.sharpness, second.sharpness), 0, 0.4);
+  const expectedGradientDistance =
+    GRADIENT_DISTANCE_PER_DEGREE * Math.max(0, poseDifference - POSE_NOISE) +
+    LOW_DETAIL_GRADIENT_DISTANCE * (1 - detail);
+
+  const [appearance, other] = [first.appearance, second.appearance];
+  const logOdds =
+    toLogOdds(1 - dot(appearance.gradients, other.gradients) - expectedGradientDistance, cues.gradients) +
+    toLogOdds(computeProportionDistance(appearance.proportions, other.proportions), cues.proportions) *
+      detail +
+    toLogOdds(computeColourDistance(appearance.skinColour, other.skinColour), cues.skin);
+  return { logOdds: poseAgreement * focus * logOdds, reliability: poseAgreement * detail };
+}
+
+const compareHairAndClothing = (first: Appearance, second: Appearance, cues: Cues) =>
+  comparePatches(first.hairColours, second.hairColours, cues.hair) +
+  comparePatches(first.clothingColours, second.clothingColours, cues.clothing);
+
 /** 1 for the same position and size in the frame, and 0 from one and a half face widths apart. */
-function computePositionAgreement(first: Observation, second: Observation): number {
+export function computePositionAgreement(first: Observation, second: Observation): number {
   const scale = first.photo.width / second.photo.width;
   const { x, y } = centre(second.face.box);
   const offset = distance(centre(first.face.box), { x: x * scale, y: y * scale });
@@ -107,29 +132,13 @@ function getPriorLogOdds(first: Observation, second: Observation, sameScene: boo
 export function computeMatchLogOdds(first: Observation, second: Observation): number {
   const sameScene = isSameScene(first.photo, second.photo);
   const cues = sameScene ? SAME_SCENE_CUES : OTHER_SCENE_CUES;
-  const [a, b] = [first.face.appearance, second.face.appearance];
-  const poseDifference = computePoseDifference(first.face, second.face);
-  const poseAgreement = ramp(poseDifference, 30, 10);
-  const detail = Math.min(computeDetail(first.face), computeDetail(second.face));
-  const expectedGradientDistance =
-    GRADIENT_DISTANCE_PER_DEGREE * Math.max(0, poseDifference - POSE_NOISE) +
-    LOW_DETAIL_GRADIENT_DISTANCE * (1 - detail);
+  const faces = compareFaces(first.face, second.face, cues);
+  const colourLogOdds = compareHairAndClothing(first.face.appearance, second.face.appearance, cues);
+  const logOdds = getPriorLogOdds(first, second, sameScene) + faces.logOdds;
+  if (!sameScene) return logOdds + colourLogOdds;
 
-  const faceLogOdds =
-    toLogOdds(1 - dot(a.gradients, b.gradients) - expectedGradientDistance, cues.gradients) +
-    toLogOdds(computeProportionDistance(a.proportions, b.proportions), cues.proportions) * detail +
-    toLogOdds(computeColourDistance(a.skinColour, b.skinColour), cues.skin);
-  const colourLogOdds =
-    comparePatches(a.hairColours, b.hairColours, cues.hair) +
-    comparePatches(a.clothingColours, b.clothingColours, cues.clothing);
-  const positionLogOdds = sameScene ? SAME_POSITION_LOG_ODDS * computePositionAgreement(first, second) : 0;
-  // In one scene, position and matching colours count only as far as the faces themselves cannot be compared.
-  const supportWeight = sameScene ? 1 - poseAgreement * detail : 1;
-  const supportLogOdds = positionLogOdds + Math.max(0, colourLogOdds);
-  return (
-    getPriorLogOdds(first, second, sameScene) +
-    poseAgreement * faceLogOdds +
-    supportWeight * supportLogOdds +
-    Math.min(0, colourLogOdds)
-  );
+  // People take turns in one spot and wear uniforms, so these count only where the faces cannot be compared.
+  const supportLogOdds =
+    SAME_POSITION_LOG_ODDS * computePositionAgreement(first, second) + Math.max(0, colourLogOdds);
+  return logOdds + Math.min(0, colourLogOdds) + (1 - faces.reliability) * supportLogOdds;
 }

@@ -15,8 +15,8 @@ const NEIGHBOUR_DISTANCE = 3;
 const MAX_SELFIE_DEPTH_RATIO = 4;
 /** A face at arm's length is wider than this fraction of the photo's long side. */
 const MIN_SELFIE_FACE_FRACTION = 0.18;
-/** If no face reaches this fraction of the photo's long side, 17 of 768 px, the people are part of the scenery. */
-const MIN_FACE_FRACTION = 0.022;
+/** In pixels. If the main face is narrower, it shows no expression, and the people are part of the scenery. */
+const MIN_MAIN_FACE_WIDTH = 18;
 
 interface Candidate extends Observation {
   /** The fraction of the scene's other frames that show this person; 1 if there are none. */
@@ -65,7 +65,7 @@ function selectPhotoSubjects(candidates: Candidate[]): Candidate[] {
       prominence: candidate.face.box.width * computePosingFactor(candidate),
     }))
     .sort((a, b) => b.prominence - a.prominence);
-  if (!main || computeFaceFraction(main) < MIN_FACE_FRACTION) return [];
+  if (!main || main.face.box.width < MIN_MAIN_FACE_WIDTH) return [];
 
   const subjects = [main];
   for (const candidate of others) {

@@ -13,9 +13,9 @@ const SEEN_ELSEWHERE_POINTS = 14;
 const NO_FACE_POINTS = 45;
 
 /** A blurred or dark frame of someone whose eyes are closed in every readable frame must not gain by hiding them. */
-function computeHiddenBlinkPoints({ eyes, face }: Subject, appearances: Subject[]): number {
+function computeHiddenBlinkPoints({ eyes, face, frames }: Subject, appearances: Subject[]): number {
   const readable = appearances.filter((appearance) => appearance.eyes !== 'unknown');
-  const isDegraded = eyes === 'unknown' && computeDetailVisibility(face) < MIN_EYE_VISIBILITY;
+  const isDegraded = eyes === 'unknown' && computeDetailVisibility(face, frames) < MIN_EYE_VISIBILITY;
   return isDegraded && readable.length > 0 ? Math.min(...readable.map(computeClosedEyePoints)) : 0;
 }
 

@@ -10,6 +10,8 @@ import { HIGH_CONFIDENCE, searchForFaces } from './search';
 
 /** Each face costs about 10 ms. This covers a school class, and bounds the cost of a stadium. */
 export const MAX_FACE_COUNT = 40;
+/** Leaves room for the false detections of a crowd, which the mesh rejects. */
+const MAX_DETECTION_COUNT = 55;
 /** The mesh's crop, in detector boxes. Small eyelids measure best a little inside MediaPipe's 1.5. */
 const FIRST_CROP_SCALE = 1.4;
 /** The same crop for the second pass, in eye spans. */
@@ -85,11 +87,12 @@ export async function locateFaces(image: Image, objects: DetectedObject[]): Prom
   const detections = (await searchForFaces(image, personBoxes))
     .filter((detection) => computePriorLogit(detection, objects) > MIN_PRIOR_LOGIT)
     .sort((a, b) => b.box.width - a.box.width)
-    .slice(0, MAX_FACE_COUNT);
+    .slice(0, MAX_DETECTION_COUNT);
   const confidentCount = detections.filter(({ confidence }) => confidence >= HIGH_CONFIDENCE).length;
 
   const faces: LocatedFace[] = [];
   for (const detection of detections) {
+    if (faces.length === MAX_FACE_COUNT) break;
     const priorLogit = computePriorLogit(detection, objects);
     const mesh = await fitDetection(image, detection, priorLogit, confidentCount <= MAX_FULLY_REFINED_COUNT);
     if (mesh.presence + priorLogit > 0) {

@@ -1,0 +1,54 @@
+import assert from 'node:assert/strict';
+import { test } from 'node:test';
+
+import { createFace, createPhoto } from '../../../test/people/fixtures';
+import { isRealPerson } from './depictions';
+
+const createObject = (kind, x, y, width, height) => ({ kind, confidence: 0.7, box: { x, y, width, height } });
+const MAIN_BODY = createObject('person', 100, 130, 200, 446);
+const BUST = createObject('person', 520, 150, 160, 170);
+
+const createSecondFace = (options) => createFace({ identity: 1, x: 600, width: 80, ...options });
+
+function createGreyFace() {
+  const face = createSecondFace();
+  return { ...face, appearance: { ...face.appearance, skinRedness: 0, skinColour: [0.5, 0.5, 0.5] } };
+}
+
+function isRealBesideSubject(face, objects, options) {
+  const faces = [createFace({ x: 200, width: 90 }), face];
+  return isRealPerson([
+    { face, photo: createPhoto(faces, { objects: [MAIN_BODY, ...objects], ...options }) },
+  ]);
+}
+
+test('a bust that ends in mid-air is a poster', () => {
+  assert.equal(isRealBesideSubject(createSecondFace(), [BUST]), false);
+});
+
+test('a bust behind a table is a person', () => {
+  assert.equal(
+    isRealBesideSubject(createSecondFace(), [BUST, createObject('dining table', 400, 320, 368, 200)]),
+    true,
+  );
+});
+
+test('a face on a screen is not a person', () => {
+  assert.equal(isRealBesideSubject(createSecondFace(), [createObject('tv', 450, 100, 300, 200)]), false);
+});
+
+test('a face whose body was not detected is a person', () => {
+  assert.equal(isRealBesideSubject(createSecondFace(), []), true);
+});
+
+test('a grey face in a colour photo is a statue', () => {
+  assert.equal(isRealBesideSubject(createGreyFace(), []), false);
+});
+
+test('a grey face in a monochrome photo is a person', () => {
+  assert.equal(isRealBesideSubject(createGreyFace(), [], { colourVariety: 0 }), true);
+});
+
+test('a weak detection in a single frame is not a person', () => {
+  assert.equal(isRealBesideSubject(createSecondFace({ confidence: 0.45 }), []), false);
+});
