@@ -12,6 +12,10 @@ import type { ComparedPhoto } from '@/types';
 import { FaceImage } from './FaceImage';
 import { useBadgeStyles } from './useBadgeStyles';
 
+/** Three badges, the most that one face can have, then fit across a cell. */
+const BADGE_FRACTION = 0.29;
+const MAX_BADGE_SIDE = 32;
+
 interface FaceCellProps {
   photo: ComparedPhoto;
   person: number;
@@ -37,6 +41,8 @@ export const FaceCell = memo(function FaceCell({
   const badgeStyles = useBadgeStyles();
   const subject = findSubject(photo, person);
   const badges = getBadges(photo, person);
+  const badgeSide = Math.min(MAX_BADGE_SIDE, Math.round(side * BADGE_FRACTION));
+  const iconSize = subject ? Math.round((badgeSide * 2) / 3) : badgeSide;
   const labelParts = [
     t('faces.face', { person, rank: photo.rank }),
     ...badges.map((badge) => t(`faces.badges.${badge}`)),
@@ -61,8 +67,14 @@ export const FaceCell = memo(function FaceCell({
         {badges.map((badge) => {
           const { icon, tint } = badgeStyles[badge];
           return (
-            <View key={badge} style={[styles.badge, { backgroundColor: tint.background }]}>
-              <Icon name={icon} size={subject ? 12 : 20} color={tint.text} />
+            <View
+              key={badge}
+              style={[
+                styles.badge,
+                { minWidth: badgeSide, minHeight: badgeSide, backgroundColor: tint.background },
+              ]}
+            >
+              <Icon name={icon} size={iconSize} color={tint.text} />
             </View>
           );
         })}
@@ -77,12 +89,5 @@ const useStyles = themedStyles(({ colors }) => ({
   blinkOutline: { borderWidth: 3, borderRadius: radius.tile, borderColor: colors.danger },
   corner: { position: 'absolute', bottom: space.xs, end: space.xs, flexDirection: 'row-reverse' },
   centered: { flex: 1, alignItems: 'center', justifyContent: 'center' },
-  // Three badges, the most that one face can have, fit across the smallest cell.
-  badge: {
-    minWidth: 18,
-    minHeight: 18,
-    alignItems: 'center',
-    justifyContent: 'center',
-    borderRadius: radius.pill,
-  },
+  badge: { alignItems: 'center', justifyContent: 'center', borderRadius: radius.pill },
 }));

@@ -19,6 +19,8 @@ import { usePhotoSummary } from './usePhotoSummary';
 const RESERVED_HEIGHT = 330;
 /** A wider panorama is cropped, because the pills would cover most of it. */
 const MAX_ASPECT_RATIO = 16 / 9;
+/** A phone camera's portrait format. A taller photo is cropped, so that the ranking starts on screen. */
+const MIN_ASPECT_RATIO = 3 / 4;
 
 export function WinnerPhoto({ winner, isMyPick }: { winner: ComparedPhoto; isMyPick: boolean }) {
   const styles = useStyles();
@@ -32,7 +34,8 @@ export function WinnerPhoto({ winner, isMyPick }: { winner: ComparedPhoto; isMyP
   const width = screen.width - 2 * size.pageMargin;
   const uncroppedHeight = (width * winner.height) / winner.width;
   const availableHeight = screen.height - insets.top - insets.bottom - RESERVED_HEIGHT;
-  const height = clamp(uncroppedHeight, width / MAX_ASPECT_RATIO, Math.max(width, availableHeight));
+  const maxHeight = clamp(availableHeight, width, width / MIN_ASPECT_RATIO);
+  const height = clamp(uncroppedHeight, width / MAX_ASPECT_RATIO, maxHeight);
 
   return (
     <Tappable aria-label={summary} onPress={() => openPhoto(winner)} style={[styles.container, { height }]}>
