@@ -1,3 +1,4 @@
+/* eslint-disable no-empty-pattern -- Playwright requires a fixture to destructure its first parameter. */
 import { test as base, expect } from '@playwright/test';
 import { writeFile } from 'node:fs/promises';
 

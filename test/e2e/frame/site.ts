@@ -22,7 +22,7 @@ export interface Site {
 }
 
 /** Listens on a free loopback port, and returns it. */
-export async function listen(server: Server): Promise<number> {
+async function listen(server: Server): Promise<number> {
   await once(server.listen(0, '127.0.0.1'), 'listening');
   return (server.address() as AddressInfo).port;
 }
