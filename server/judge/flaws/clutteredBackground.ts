@@ -5,7 +5,7 @@ import { listRetakes } from '../bodies/retakes';
 import type { Check, Shot } from '../shot';
 
 /** A furnished room is below this range; a shop, a workbench or a laden table is above it. */
-const CLUTTERED: Range = [0.23, 0.35];
+const CLUTTERED: Range = [0.24, 0.36];
 /** In addition to the points of `busy_background`. */
 const POINTS = 12;
 

@@ -1,7 +1,7 @@
 import { boundsOf, distance, padded, type Point, type Size } from '../../geometry';
 import { maxBy, mean, ramp } from '../../numbers';
 import type { Side, Skeleton } from '../../vision/bodies';
-import { areVisible, computeTorsoLength, extendForearm } from '../bodies/anatomy';
+import { areVisible, computeElevation, computeTorsoLength, extendForearm } from '../bodies/anatomy';
 import {
   createSubjectCheck,
   EVIDENCE_THRESHOLD,
@@ -21,10 +21,15 @@ const MAX_PORTRAIT_SUBJECTS = 2;
 /** The pose model guesses a knee that is outside the frame with a confidence of up to about 0.3. */
 const KNEE_CONFIDENCE: Range = [0.25, 0.4];
 
+/** Degrees. A thigh that is raised further than this belongs to a seated person. */
+const SEATED_THIGH_ELEVATION = 55;
+
 // Lengths are in torso lengths. In COCO's annotations a thigh or a shin is about 0.75, and a forearm 0.45.
 /** Leg length inside the frame. A cut above the knee is an ordinary portrait. */
 const PORTRAIT_LEG_LENGTH: Range = [0.58, 0.78];
 const GROUP_LEG_LENGTH: Range = [1.1, 1.4];
+/** Shin length inside the frame. A portrait of a seated person ordinarily ends at the knees. */
+const SEATED_SHIN_LENGTH: Range = [0.18, 0.32];
 /** From the ankle to where the body leaves the frame. A foot extends about 0.2 past the ankle. */
 const ANKLE_TO_EDGE: Range = [0.24, 0.14];
 /** The same from the knee, for an ankle that is not visible. */
@@ -51,11 +56,14 @@ function detectCutFoot({ hip, knee, ankle }: Side, skeleton: Skeleton, shot: Sho
   const exit = findNearestExit(lowestJoint, shot);
   if (!exit || !areVisible(hip, knee)) return undefined;
   const torsoLength = computeTorsoLength(skeleton);
-  const legLength = (distance(hip, knee) + computeEdgeDistance(knee, shot)) / torsoLength;
+  const shinLength = computeEdgeDistance(knee, shot) / torsoLength;
+  const legLength = distance(hip, knee) / torsoLength + shinLength;
+  const isSeated = computeElevation(hip, knee) > SEATED_THIGH_ELEVATION;
   const isGroup = listBodySubjects(shot).length > MAX_PORTRAIT_SUBJECTS;
   const evidence = Math.min(
     ramp(knee.confidence, ...KNEE_CONFIDENCE),
     ramp(legLength, ...(isGroup ? GROUP_LEG_LENGTH : PORTRAIT_LEG_LENGTH)),
+    isSeated ? ramp(shinLength, ...SEATED_SHIN_LENGTH) : 1,
     ramp(distance(lowestJoint, exit) / torsoLength, ...(areVisible(ankle) ? ANKLE_TO_EDGE : KNEE_TO_EDGE)),
   );
   return { evidence, box: padded(boundsOf([knee, exit]), skeleton.head.width / 2) };

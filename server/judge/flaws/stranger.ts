@@ -12,6 +12,7 @@ import {
   type Range,
 } from '../bodies/detection';
 import { listRetakes } from '../bodies/retakes';
+import { listNonSubjectFaces } from '../bodies/subjects';
 import type { Check, Shot } from '../shot';
 
 /** A stranger costs the base points, plus up to `SIZE_POINTS` across `PROMINENT_SIZE`. */
@@ -28,7 +29,7 @@ const FACE_CONFIDENCE: Range = [0.55, 0.75];
 /** The sum of the object detector's and the pose model's confidence. Coats and shadows convince only the first. */
 const BODY_CONFIDENCE: Range = [0.52, 0.72];
 /** `Figure.crispness`. A person who is defocused beyond this does not draw attention. */
-const BODY_SHARPNESS: Range = [0.2, 0.35];
+const BODY_SHARPNESS: Range = [0.38, 0.55];
 
 const DISPLAYS: ObjectKind[] = ['tv', 'laptop', 'book', 'cell phone'];
 const MIN_FRACTION_IN_DISPLAY = 0.8;
@@ -36,11 +37,13 @@ const MIN_FRACTION_IN_DISPLAY = 0.8;
 const computeRelativeSize = (box: Box, shot: Shot) => Math.sqrt(area(box) / area(shot));
 
 /** Whether the figure is on a display, hangs above the subjects' heads, or has a poster's or a statue's face. */
-function isDepiction({ box }: Figure, { faces, people, scene }: Shot): boolean {
-  const realFaces = [...people.bystanders, ...people.subjects.map(({ face }) => face)];
+function isDepiction({ box }: Figure, shot: Shot): boolean {
+  const { people, scene } = shot;
   return (
     people.subjects.every(({ face }) => box.y + box.height < face.box.y - face.box.height) ||
-    faces.some((face) => !realFaces.includes(face) && contains(box, centre(face.box))) ||
+    listNonSubjectFaces(shot).some(
+      (face) => !people.bystanders.includes(face) && contains(box, centre(face.box)),
+    ) ||
     scene.objects.some(
       (object) => DISPLAYS.includes(object.kind) && shareInside(box, object.box) > MIN_FRACTION_IN_DISPLAY,
     )

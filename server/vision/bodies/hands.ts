@@ -1,4 +1,4 @@
-import { centre, distance, suppressOverlaps, type Point } from '../../geometry';
+import { centre, distance, midpoint, suppressOverlaps, type Point } from '../../geometry';
 import type { Face } from '../faces';
 import type { Pixels } from '../image';
 import type { Hand, Side, Skeleton } from './body';
@@ -14,6 +14,8 @@ const MAX_WRIST_TO_NOSE = 1.35;
 /** A hand on the face often hides its own wrist, so a low wrist confidence is accepted there. */
 const MIN_RAISED_WRIST_CONFIDENCE = 0.1;
 const MIN_LOWERED_WRIST_CONFIDENCE = 0.35;
+/** In face widths. The wrist of a hanging arm is at most this much nearer to the midline than the elbow. */
+const MAX_INWARD_OFFSET = 0.3;
 /** The face detector scores a partly covered face below this. */
 const MAX_COVERED_FACE_CONFIDENCE = 0.82;
 /** In pixels. Beside a smaller face, a finger is under three pixels wide. */
@@ -43,13 +45,14 @@ const isRaisedToFace = (arm: Arm) =>
   arm.wrist.y < arm.elbow.y &&
   computeNoseDistance(arm) <= MAX_WRIST_TO_NOSE;
 
-/** A raised hand is a gesture, and a hand in front of the torso is folded or holds something. */
-function isBesideTorso({ wrist, shoulder, skeleton }: Arm): boolean {
-  const [left, right] = skeleton.sides.map(({ hip }) => wrist.x - hip.x);
+/** A raised hand is a gesture, and a forearm that points at the torso is folded or rests on the hip. */
+function isBesideTorso({ shoulder, elbow, wrist, skeleton: { sides, head } }: Arm): boolean {
+  const midlineX = midpoint(sides[0].hip, sides[1].hip).x;
+  const inwardOffset = (Math.abs(elbow.x - midlineX) - Math.abs(wrist.x - midlineX)) / head.width;
   return (
     wrist.confidence >= MIN_LOWERED_WRIST_CONFIDENCE &&
     wrist.y > shoulder.y &&
-    Math.sign(left) === Math.sign(right)
+    inwardOffset < MAX_INWARD_OFFSET
   );
 }
 

@@ -35,14 +35,11 @@ export async function measureBodies(
   const silhouette = await findSilhouette(photo, foreground);
   const patches = readPatches(photo);
   const heads =
-    foregroundFaces.length > 0 ? foregroundFaces.map(({ box }) => box) : skeletons.map(({ head }) => head);
+    foregroundFaces.length > MAX_PROTRUSION_HEAD_COUNT ? [] : foregroundFaces.map(({ box }) => box);
   return {
     skeletons,
     hands: await findHands(photo, skeletons, foregroundFaces),
-    protrusions:
-      heads.length > MAX_PROTRUSION_HEAD_COUNT
-        ? []
-        : heads.flatMap((head) => detectProtrusions(photo, head, silhouette)),
+    protrusions: heads.flatMap((head) => detectProtrusions(photo, head, silhouette)),
     figures: await findFigures(photo, foreground, people, patches.flat()),
     backdrop: measureBackdrop(patches, silhouette, objects),
     exits: findExits(photo, silhouette),

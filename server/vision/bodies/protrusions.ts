@@ -23,6 +23,8 @@ const MAX_POLE_OFFSET = 0.35;
 /** A plant that appears attached to a head lies within this distance of its centre. */
 const PLANT_HALF_WIDTH = 0.5;
 
+/** Width over visible height. A flatter shape at the top of the frame is a ceiling light or a picture. */
+const MAX_POLE_ASPECT_RATIO = 1.5;
 /** At this resolution, the thinnest conspicuous pole is two columns wide. */
 const COLUMNS_PER_FACE = 24;
 const ROW_COUNT = 16;
@@ -110,7 +112,7 @@ function detectPole(
     slants: SLANTS.map((slant) => (slant * stripHeight * COLUMNS_PER_FACE) / ROW_COUNT),
     centreColumn,
     maxOffset: MAX_POLE_OFFSET * COLUMNS_PER_FACE,
-    maxWidth: MAX_POLE_WIDTH * COLUMNS_PER_FACE,
+    maxWidth: Math.min(MAX_POLE_WIDTH, MAX_POLE_ASPECT_RATIO * stripHeight) * COLUMNS_PER_FACE,
   });
   const pole = maxBy(poles, computeSalience);
   if (!pole) return undefined;
