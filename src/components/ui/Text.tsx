@@ -2,7 +2,7 @@ import { Children } from 'react';
 import { Text as NativeText, type TextProps as NativeTextProps } from 'react-native';
 
 import { addBidiControls } from '@/i18n/bidi';
-import { scriptOf } from '@/i18n/script';
+import { detectScript } from '@/i18n/script';
 import { textStyle, useTheme, type FontWeight, type TextVariant } from '@/theme';
 
 export type Tone = 'text' | 'textSecondary' | 'accentText' | 'onAccent' | 'danger' | 'success';
@@ -31,7 +31,7 @@ export function Text({
 }: TextProps) {
   const { colors } = useTheme();
   const parts = Children.toArray(children);
-  const script = scriptOf(parts.filter((part) => typeof part === 'string').join(''));
+  const script = detectScript(parts.filter((part) => typeof part === 'string').join(''));
   const isArabic = script === 'arabic';
 
   return (
