@@ -1,7 +1,7 @@
 import { COPY_SIDE } from '@winnow/contract';
 import { useTranslation } from 'react-i18next';
 
-import { Card, Header, Point, Screen } from '@/components/ui';
+import { Card, Header, InfoItem, Screen } from '@/components/ui';
 
 const TOPICS = [
   { name: 'originals', icon: 'images-outline' },
@@ -20,7 +20,7 @@ export default function PrivacyScreen() {
       {TOPICS.map(({ name, icon }) => (
         // With no control on the page, the cards are what a keyboard scrolls by.
         <Card key={name} accessible tabIndex={0}>
-          <Point
+          <InfoItem
             icon={icon}
             title={t(`privacy.${name}.title`)}
             text={t(`privacy.${name}.text`, { pixels: COPY_SIDE })}

@@ -5,21 +5,23 @@ import { StyleSheet, View } from 'react-native';
 import { GlowCard } from '@/components/art/GlowCard';
 import { WinnerArt } from '@/components/art/WinnerArt';
 import { Button, Text } from '@/components/ui';
+import { useAppSize } from '@/hooks/useAppSize';
 import { useHistory } from '@/hooks/useHistory';
 import { space } from '@/theme';
 
-/** Takes the height that the screen has to spare, which brings its button down to the thumb. */
+/** Grows to fill the free height of Home, which moves its button into thumb reach. */
 export function Invitation() {
   const { t } = useTranslation();
-  const isNewcomer = useHistory().ids.length === 0;
+  const { isTextLarge } = useAppSize();
+  const isHistoryEmpty = useHistory().ids.length === 0;
   return (
     <GlowCard style={styles.card}>
-      <WinnerArt style={styles.art} />
-      <View style={styles.words}>
+      {!isTextLarge && <WinnerArt style={styles.art} />}
+      <View style={styles.text}>
         <Text role="heading" variant="title" centered>
           {t('home.headline')}
         </Text>
-        {isNewcomer && (
+        {isHistoryEmpty && (
           <Text variant="small" tone="textSecondary" centered>
             {t('home.pitch')}
           </Text>
@@ -31,7 +33,7 @@ export function Invitation() {
 }
 
 const styles = StyleSheet.create({
-  card: { flexGrow: 1 },
+  card: { flexGrow: 1, justifyContent: 'center' },
   art: { flexGrow: 1, minHeight: 72 },
-  words: { gap: space.xs },
+  text: { gap: space.xs },
 });

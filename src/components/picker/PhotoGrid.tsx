@@ -3,7 +3,7 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ActivityIndicator, View } from 'react-native';
 
-import { announce, Icon, Tappable } from '@/components/ui';
+import { announce, Button, Icon, Tappable } from '@/components/ui';
 import { useColumns } from '@/hooks/useColumns';
 import { useSelection } from '@/hooks/useSelection';
 import { radius, space, themedStyles, useTheme } from '@/theme';
@@ -25,10 +25,12 @@ export function PhotoGrid({ isPicking, onAdd }: { isPicking: boolean; onAdd: () 
   const [openId, setOpenId] = useState<string>();
   const [drag, setDrag] = useState<Move>();
 
-  const tileCount = Math.min(photos.length + 1, MAX_PHOTOS);
   const maxColumns = photos.length > MAX_TWO_COLUMN_PHOTOS ? 3 : 2;
   const { onLayout, columns, cellWidth: side } = useColumns({ maxColumns, gap: GAP });
   const grid = { columns, side, pitch: side + GAP };
+  const gridHeight = Math.ceil(photos.length / columns) * grid.pitch - GAP;
+  const isLastRowFull = photos.length % columns === 0;
+  const canAddPhotos = photos.length < MAX_PHOTOS;
   const addTileOffset = placeOf(photos.length, grid);
 
   function movePhoto(from: number, to: number) {
@@ -45,50 +47,51 @@ export function PhotoGrid({ isPicking, onAdd }: { isPicking: boolean; onAdd: () 
   }
 
   return (
-    <View
-      testID="photo-grid"
-      onLayout={onLayout}
-      style={{ height: Math.ceil(tileCount / columns) * grid.pitch - GAP }}
-    >
-      {side > 0 &&
-        photos.map(({ id, uri }, index) => {
-          const slot = slotDuring(drag, index);
-          return (
-            <DraggableCell
-              key={id}
-              slot={slot}
-              count={photos.length}
-              grid={grid}
-              onHover={(to) => setDrag({ from: index, to })}
-              onDrop={(to) => movePhoto(index, to)}
-            >
-              <PhotoTile
-                uri={uri}
-                number={slot + 1}
-                total={photos.length}
-                isLocked={slot >= limit}
-                onOpen={() => setOpenId(id)}
-                onRemove={() => removePhoto(id)}
-              />
-            </DraggableCell>
-          );
-        })}
-      {side > 0 && photos.length < MAX_PHOTOS && (
-        <Tappable
-          aria-label={t('picker.add')}
-          aria-busy={isPicking}
-          onPress={onAdd}
-          style={[
-            styles.add,
-            { start: addTileOffset.along, top: addTileOffset.down, width: side, height: side },
-          ]}
-        >
-          {isPicking ? (
-            <ActivityIndicator aria-hidden color={colors.textSecondary} />
-          ) : (
-            <Icon name="add" size={32} tone="textSecondary" />
-          )}
-        </Tappable>
+    <>
+      <View testID="photo-grid" onLayout={onLayout} style={{ height: gridHeight }}>
+        {side > 0 &&
+          photos.map(({ id, uri }, index) => {
+            const slot = slotDuring(drag, index);
+            return (
+              <DraggableCell
+                key={id}
+                slot={slot}
+                count={photos.length}
+                grid={grid}
+                onHover={(to) => setDrag({ from: index, to })}
+                onDrop={(to) => movePhoto(index, to)}
+              >
+                <PhotoTile
+                  uri={uri}
+                  number={slot + 1}
+                  total={photos.length}
+                  isLocked={slot >= limit}
+                  onOpen={() => setOpenId(id)}
+                  onRemove={() => removePhoto(id)}
+                />
+              </DraggableCell>
+            );
+          })}
+        {side > 0 && canAddPhotos && !isLastRowFull && (
+          <Tappable
+            aria-label={t('picker.add')}
+            aria-busy={isPicking}
+            onPress={onAdd}
+            style={[
+              styles.add,
+              { start: addTileOffset.along, top: addTileOffset.down, width: side, height: side },
+            ]}
+          >
+            {isPicking ? (
+              <ActivityIndicator aria-hidden color={colors.textSecondary} />
+            ) : (
+              <Icon name="add" size={32} tone="textSecondary" />
+            )}
+          </Tappable>
+        )}
+      </View>
+      {canAddPhotos && isLastRowFull && (
+        <Button variant="secondary" icon="add" label={t('picker.add')} busy={isPicking} onPress={onAdd} />
       )}
       <PhotoSheet
         photos={photos}
@@ -97,7 +100,7 @@ export function PhotoGrid({ isPicking, onAdd }: { isPicking: boolean; onAdd: () 
         onRemove={removePhoto}
         onClose={() => setOpenId(undefined)}
       />
-    </View>
+    </>
   );
 }
 

@@ -26,7 +26,7 @@ export function PlanCard({ isActive }: { isActive: boolean }) {
         {BENEFITS.map(({ name, icon }) => (
           <View key={name} style={styles.benefit}>
             <Icon name={isActive ? 'checkmark-circle' : icon} tone={isActive ? 'success' : 'accentText'} />
-            <Text weight="medium" style={styles.words}>
+            <Text weight="medium" style={styles.label}>
               {t(`premium.benefits.${name}`, { count: MAX_PHOTOS })}
             </Text>
           </View>
@@ -41,5 +41,5 @@ const styles = StyleSheet.create({
   art: { flexGrow: 1, minHeight: 96, maxHeight: 200 },
   benefits: { maxWidth: '100%', alignSelf: 'center', gap: space.sm },
   benefit: { flexDirection: 'row', alignItems: 'center', gap: space.md },
-  words: { flexShrink: 1 },
+  label: { flexShrink: 1 },
 });

@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { GlowCard } from '@/components/art/GlowCard';
-import { Icon, Point, Tappable } from '@/components/ui';
+import { Icon, InfoItem, Tappable } from '@/components/ui';
 import { useIsPremium } from '@/hooks/usePremium';
 import { radius } from '@/theme';
 
@@ -14,7 +14,7 @@ export function PlanSummary() {
     <Tappable onPress={() => router.navigate('/premium')}>
       <GlowCard style={styles.card}>
         <View style={styles.words}>
-          <Point
+          <InfoItem
             strong
             icon="sparkles"
             title={t(isPremium ? 'premium.active' : 'settings.freePlan')}

@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { useAppSize } from '@/hooks/useAppSize';
 import { space } from '@/theme';
 
 import type { IconName } from './Icon';
@@ -10,18 +11,22 @@ import { Text } from './Text';
 interface EmptyStateProps {
   title: string;
   message?: string;
-  /** Goes on the standard illustration. */
-  icon?: IconName;
-  illustration?: ReactNode;
-  /** Buttons that say what to do next. */
+  /** The badge on the illustration. */
+  icon: IconName;
+  /** Actions, rendered below the message. */
   children?: ReactNode;
 }
 
-/** Fills the place of content that is not there yet, or could not be had. */
-export function EmptyState({ title, message, icon, illustration, children }: EmptyStateProps) {
+/** The empty or error state of a screen. At large text sizes it omits the illustration to save height. */
+export function EmptyState({ title, message, icon, children }: EmptyStateProps) {
+  const { isTextLarge } = useAppSize();
   return (
     <View style={styles.state}>
-      <View style={styles.picture}>{illustration ?? (icon && <StateArt icon={icon} />)}</View>
+      {!isTextLarge && (
+        <View style={styles.illustration}>
+          <StateArt icon={icon} />
+        </View>
+      )}
       <Text role="heading" variant="heading" centered>
         {title}
       </Text>
@@ -37,6 +42,6 @@ export function EmptyState({ title, message, icon, illustration, children }: Emp
 
 const styles = StyleSheet.create({
   state: { flexGrow: 1, justifyContent: 'center', gap: space.sm, paddingHorizontal: space.lg },
-  picture: { alignItems: 'center', paddingBottom: space.lg },
+  illustration: { alignItems: 'center', paddingBottom: space.lg },
   actions: { gap: space.sm, paddingTop: space.lg },
 });

@@ -1,10 +1,10 @@
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { space } from '@/theme';
 
 import { Icon, type IconName } from './Icon';
-import { Text, type Tone } from './Text';
+import { MAX_TEXT_SCALE, Text, type Tone } from './Text';
 
 interface NoteProps {
   icon: IconName;
@@ -13,11 +13,15 @@ interface NoteProps {
   centered?: boolean;
 }
 
-/** A quiet line of text behind a small icon. */
+/** The line height of `small` text. The icon is centered on the first line. */
+const LINE_HEIGHT = 20;
+
+/** Secondary text with a leading icon. */
 export function Note({ icon, text, tone = 'textSecondary', centered }: NoteProps) {
+  const textScale = Math.min(useWindowDimensions().fontScale, MAX_TEXT_SCALE);
   return (
     <View style={[styles.note, centered && styles.centered]}>
-      <View style={styles.icon}>
+      <View style={[styles.icon, { height: LINE_HEIGHT * textScale }]}>
         <Icon name={icon} size={16} tone={tone} />
       </View>
       <Text variant="small" tone={tone} style={styles.text}>
@@ -35,6 +39,6 @@ export function AutomaticNote() {
 const styles = StyleSheet.create({
   note: { flexDirection: 'row', gap: space.sm },
   centered: { justifyContent: 'center' },
-  icon: { paddingTop: 2 },
+  icon: { justifyContent: 'center' },
   text: { flexShrink: 1 },
 });

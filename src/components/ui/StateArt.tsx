@@ -8,12 +8,12 @@ import { Print } from '../art/Print';
 import type { IconName } from './Icon';
 import { IconDisc } from './IconDisc';
 
-/** Two faded prints under a badge that says what is the matter: the picture of every empty or failed screen. */
+/** The illustration of every empty or error state: two faded photos with `icon` as a badge. */
 export function StateArt({ icon, small }: { icon: IconName; small?: boolean }) {
   const styles = useStyles();
   const inks = FADED[useTheme().scheme];
   return (
-    <View aria-hidden testID="illustration" style={small ? styles.small : styles.art}>
+    <View aria-hidden style={small ? styles.small : styles.art}>
       <Svg width="100%" height="100%" viewBox="-90 -72 180 144">
         <Print inks={inks} transform="translate(-30 2) rotate(-11) scale(0.9)" sunShift={-14} />
         <Print inks={inks} transform="translate(20 -2) rotate(7)" />
