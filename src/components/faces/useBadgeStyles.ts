@@ -8,7 +8,7 @@ export function useBadgeStyles(): Record<FaceBadge, { icon: IconName; tint: Tint
   return {
     // Not the accent colour, which marks the winner's column.
     blink: { icon: 'eye-off', tint: { background: colors.danger, text: colors.onDanger } },
-    away: { icon: 'arrow-redo', tint: colors.verdict.Weak },
+    away: { icon: 'eye', tint: colors.verdict.Weak },
     blur: { icon: 'water', tint: colors.verdict.Shareable },
     unknown: { icon: 'help', tint: { background: colors.textSecondary, text: colors.page } },
     absent: { icon: 'person-remove-outline', tint: { background: colors.fill, text: colors.textSecondary } },

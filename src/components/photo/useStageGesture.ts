@@ -69,6 +69,7 @@ export function useStageGesture({
     });
 
   const pan = Gesture.Pan()
+    .withTestId('stage-pan')
     .maxPointers(1)
     .hitSlop({ horizontal: -BACK_GESTURE_INSET })
     .onBegin(() => panTarget.set(zoom.get().scale === 1 ? 'pager' : 'photo'))
