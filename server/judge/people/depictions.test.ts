@@ -15,12 +15,12 @@ function createGreyFace() {
   return { ...face, appearance: { ...face.appearance, skinRedness: 0, skinColour: [0.5, 0.5, 0.5] } };
 }
 
-function isRealBesideSubject(face, objects, options) {
+function isRealBesideSubject(face, objects) {
   const faces = [createFace({ x: 200, width: 90 }), face];
-  return isRealPerson([
-    { face, photo: createPhoto(faces, { objects: [MAIN_BODY, ...objects], ...options }) },
-  ]);
+  return isRealPerson([{ face, photo: createPhoto(faces, { objects: [MAIN_BODY, ...objects] }) }]);
 }
+
+const isRealAlone = (face, options) => isRealPerson([{ face, photo: createPhoto([face], options) }]);
 
 test('a bust that ends in mid-air is a poster', () => {
   assert.equal(isRealBesideSubject(createSecondFace(), [BUST]), false);
@@ -41,12 +41,25 @@ test('a face whose body was not detected is a person', () => {
   assert.equal(isRealBesideSubject(createSecondFace(), []), true);
 });
 
-test('a grey face in a colour photo is a statue', () => {
+test('a grey face beside a real person is a statue', () => {
   assert.equal(isRealBesideSubject(createGreyFace(), []), false);
 });
 
+test('a lone grey face in a colourful scene is a statue', () => {
+  assert.equal(isRealAlone(createGreyFace()), false);
+});
+
 test('a grey face in a monochrome photo is a person', () => {
-  assert.equal(isRealBesideSubject(createGreyFace(), [], { colourVariety: 0 }), true);
+  assert.equal(isRealAlone(createGreyFace(), { colourVariety: 0 }), true);
+});
+
+test('an overexposed face beside a real person is a person', () => {
+  assert.equal(isRealBesideSubject({ ...createGreyFace(), light: { highlightLuma: 250 } }, []), true);
+});
+
+test('a face under green light is a person', () => {
+  const face = createGreyFace();
+  assert.equal(isRealAlone({ ...face, appearance: { ...face.appearance, skinRedness: -0.2 } }), true);
 });
 
 test('a weak detection in a single frame is not a person', () => {

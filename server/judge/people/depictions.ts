@@ -9,12 +9,16 @@ const DISPLAY_KINDS: ObjectKind[] = ['tv', 'laptop', 'book', 'cell phone'];
 const MIN_FRACTION_IN_DISPLAY = 0.9;
 /** Fists, ears and foliage that pass the mesh score below this with the detector. A photo's largest face needs less. */
 const MIN_CONFIDENCE = { largestFace: 0.5, otherFace: 0.57 };
-/** Skin is redder than grey by more than this log ratio. Stone, verdigris and monochrome prints are not. */
-const MIN_SKIN_REDNESS = 0.04;
-/** Under blue or green light, skin is still redder than the rest of the photo by this much. */
-const MIN_RELATIVE_REDNESS = 0.015;
+/** Skin in white light has a `skinRedness` above this. Stone and monochrome prints are within a third of it of 0. */
+const MIN_SKIN_REDNESS = 0.18;
 /** Below this `scene.colour.variety` the photo is monochrome, and colour says nothing about a face. */
 const MIN_COLOUR_VARIETY = 0.1;
+/** Skin that blue light has turned grey is still redder than the rest of the photo by this much. */
+const MIN_RELATIVE_REDNESS = 0.015;
+/** Skin with highlights above this luma has clipped in the red channel, and looks grey. */
+const OVEREXPOSED_LUMA = 225;
+/** A lone grey face wider than this fraction of the photo is more often a badly lit portrait than a statue. */
+const MAX_STATUE_FACE_FRACTION = 0.2;
 /** In face widths of a real person: a picture on the wall ends at least this far above the end of their body. */
 const MIN_ELEVATION = 1.5;
 /** In face widths: a head-and-shoulders picture is shorter than this, and a standing or seated person taller. */
@@ -58,10 +62,14 @@ function isOnDisplay({ face, photo }: Observation): boolean {
 
 function lacksSkinColour({ face, photo }: Observation): boolean {
   const { skinRedness, skinColour } = face.appearance;
+  const [relativeRed, relativeGreen] = skinColour;
+  const isGrey =
+    Math.abs(skinRedness) < MIN_SKIN_REDNESS / 3 && relativeRed - relativeGreen < MIN_RELATIVE_REDNESS;
+  if (!isGrey || face.light.highlightLuma >= OVEREXPOSED_LUMA) return false;
+  if (photo.faces.some(({ appearance }) => appearance.skinRedness >= MIN_SKIN_REDNESS)) return true;
   return (
     photo.scene.colour.variety >= MIN_COLOUR_VARIETY &&
-    skinRedness < MIN_SKIN_REDNESS &&
-    skinColour[0] - skinColour[1] < MIN_RELATIVE_REDNESS
+    face.box.width < MAX_STATUE_FACE_FRACTION * photo.width
   );
 }
 

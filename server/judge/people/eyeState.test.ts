@@ -49,6 +49,11 @@ test('eyes on a face much more blurred than in another frame are unknown', () =>
   ]);
 });
 
+test('near-identical frames on either side of the threshold get the same state', () => {
+  const frames = [0.07, 0.085].map((opening) => ({ width: 40, eyes: { ...EYES.shut, opening } }));
+  assert.equal(new Set(listEyeStates(...frames)).size, 1);
+});
+
 test('one wide-eyed frame does not make ordinary eyes closed', () => {
   assert.deepEqual(listEyeStates({ eyes: EYES.wide }, {}), ['open', 'open']);
 });

@@ -1,4 +1,5 @@
 import { clamp, ramp } from '../../numbers';
+import { smoothAcrossRetakes } from '../bodies/retakes';
 import { isSameScene } from '../scene/sameScene';
 import { computeHintStrength } from './eyeHints';
 import { computeEyeOpenness } from './eyeOpenness';
@@ -20,7 +21,7 @@ export const MIN_EYE_VISIBILITY = 0.5;
 type Range = [number, number];
 
 /** By eye resolution: openness below this is closed in anyone. Narrow eyes in sunlight stay just above it. */
-const MIN_OPENNESS: Range = [0.095, 0.17];
+const MIN_OPENNESS: Range = [0.095, 0.155];
 /** Nine in ten fully shut eyes measure below this. */
 const SHUT_OPENNESS = 0.17;
 /** A reading this close below its threshold is called half shut, and costs less than a certain blink. */
@@ -39,6 +40,8 @@ const CONSTANT_HINT_DISCOUNT = 0.6;
 const MIN_CONFIRMING_HINT = 0.5;
 /** Openness varies by about this much between frames of the same open eyes on a small face. */
 const OPENNESS_NOISE = 0.1;
+/** By eye resolution: shifted copies of one photo differ by this much, so closer readings are averaged. */
+const OPENNESS_JITTER: Range = [0.025, 0.012];
 
 interface EyeReading extends Observation {
   /** Includes the phone's hint. */
@@ -51,19 +54,21 @@ const interpolate = ([start, end]: Range, fraction: number) => start + (end - st
 
 function readEyes(track: Track): EyeReading[] {
   const frames = track.map(({ face }) => face);
+  const opennessByFrame = frames.map(computeEyeOpenness);
   const hintStrengths = track.map(computeHintStrength);
   const constantHint = track.length > 1 ? CONSTANT_HINT_DISCOUNT * Math.min(...hintStrengths) : 0;
   return track.map((observation, index) => {
     const { face } = observation;
     const hintOffset =
       (hintStrengths[index] - constantHint) * interpolate(HINT_OPENNESS, computeEyeResolution(face));
+    const jitter = interpolate(OPENNESS_JITTER, computeEyeResolution(face));
     const visibilityAtAnySize = Math.min(
       computeLineOfSight(observation),
       computeDetailVisibility(face, frames),
     );
     return {
       ...observation,
-      openness: computeEyeOpenness(face) - hintOffset,
+      openness: smoothAcrossRetakes(opennessByFrame[index], opennessByFrame, jitter) - hintOffset,
       visibility: Math.min(visibilityAtAnySize, computeSizeVisibility(face)),
       isReadableWithHint:
         visibilityAtAnySize >= MIN_EYE_VISIBILITY && hintStrengths[index] >= MIN_CONFIRMING_HINT,

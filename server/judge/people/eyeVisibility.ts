@@ -1,6 +1,7 @@
 import { contains, frameOf } from '../../geometry';
 import { ramp } from '../../numbers';
 import type { Face } from '../../vision/faces';
+import { computeEyeOpenness } from './eyeOpenness';
 import type { Observation } from './types';
 
 // Each range runs from unreadable to readable, and the eyes are unknown below its midpoint.
@@ -12,9 +13,11 @@ const YAW_RANGE: Range = [56, 42];
 /** 1% of FairFace's open eyes lie above the midpoint, and two thirds of its sunglasses. */
 const LENS_OPACITY_RANGE: Range = [0.72, 0.62];
 /** Blur erases the lids of a small face long before those of a large one. Read from blurred copies of open eyes. */
-const MIN_SHARPNESS = { smallFace: 0.3, largeFace: 0.05 };
+const MIN_SHARPNESS = { smallFace: 0.3, largeFace: 0.02 };
 /** Relative to the person's sharpest frame. Below this, sideways motion smears an open eye into a line. */
 const MIN_RELATIVE_SHARPNESS = { smallFace: 0.56, largeFace: 0.2 };
+/** Sideways motion only lowers openness, so a reading above this, which no shut eye reaches, stands. */
+const PLAINLY_OPEN_OPENNESS = 0.25;
 const SHARPNESS_MARGIN = 0.08;
 /** Skin highlight luma times face width. Below this, JPEG quantisation flattens the iris of a dark, small face. */
 const SIGNAL_RANGE: Range = [1000, 2000];
@@ -35,10 +38,11 @@ function rateSharpness(
 
 /** 0 where blur or darkness has erased the eyes. `frames` are all faces of the same person. */
 export function computeDetailVisibility(face: Face, frames: Face[]): number {
+  const isPlainlyOpen = computeEyeOpenness(face) >= PLAINLY_OPEN_OPENNESS;
   const maxSharpness = Math.max(Number.EPSILON, ...frames.map(({ sharpness }) => sharpness));
   return Math.min(
     rateSharpness(face, face.sharpness, MIN_SHARPNESS),
-    rateSharpness(face, face.sharpness / maxSharpness, MIN_RELATIVE_SHARPNESS),
+    isPlainlyOpen ? 1 : rateSharpness(face, face.sharpness / maxSharpness, MIN_RELATIVE_SHARPNESS),
     ramp(face.light.highlightLuma * face.box.width, ...SIGNAL_RANGE),
   );
 }

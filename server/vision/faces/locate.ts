@@ -24,7 +24,7 @@ const AMBIGUOUS_OPENING = { min: 0.07, max: 0.16 };
  * A detection is a face if the mesh's presence logit plus a prior from these terms is positive. They separate the
  * faces of 400 everyday photos from the fists, dogs and plates that the detector also reports.
  */
-const PRIOR_LOGITS = { perConfidence: 40, onPerson: 4, onNothing: -14, onAnimal: -26 };
+const PRIOR_LOGITS = { perConfidence: 40, onPerson: 4, elsewhere: -15 };
 /** Detections with a lower prior are almost never faces, so the mesh does not run on them. */
 const MIN_PRIOR_LOGIT = -21;
 /** From this total, a rejected crop is retried mirrored: a profile often fits from one side only. */
@@ -44,9 +44,9 @@ function computePriorLogit({ box, confidence }: Sighting, objects: DetectedObjec
   const person = containingObjects.find(({ kind }) => kind === 'person');
   const animal = containingObjects.find(({ kind }) => ANIMAL_KINDS.includes(kind));
   const logit = PRIOR_LOGITS.perConfidence * (confidence - HIGH_CONFIDENCE);
-  if (!person) return logit + (animal ? PRIOR_LOGITS.onAnimal : PRIOR_LOGITS.onNothing);
-  const isAnimal = animal && animal.confidence > Math.max(person.confidence, MIN_ANIMAL_CONFIDENCE);
-  return logit + (isAnimal ? PRIOR_LOGITS.onAnimal : PRIOR_LOGITS.onPerson);
+  const isOnPerson =
+    person && (animal?.confidence ?? 0) <= Math.max(person.confidence, MIN_ANIMAL_CONFIDENCE);
+  return logit + (isOnPerson ? PRIOR_LOGITS.onPerson : PRIOR_LOGITS.elsewhere);
 }
 
 /** Averages `mesh` with a second pass, which is mirrored so that the errors of the two differ. */

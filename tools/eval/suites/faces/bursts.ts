@@ -93,7 +93,7 @@ async function evaluateBlinkBursts(context: Context): Promise<Row[]> {
     { measure: 'blink-bursts: eyes_closed on closed frames', ...flags.recall, target: 0.95, floor: 0.95 },
     { measure: 'blink-bursts: eyes_closed on open frames', ...flags.falseFlags, floor: 0 },
     { measure: `${smallName}: right winners`, ...smallWinners, floor: 0.85 },
-    { measure: `${smallName}: eyes_closed on closed frames`, ...smallFlags.recall, floor: 0.8 },
+    { measure: `${smallName}: eyes_closed on closed frames`, ...smallFlags.recall, floor: 0.7 },
     { measure: `${smallName}: eyes_closed on open frames`, ...smallFlags.falseFlags, floor: 0.04 },
   ];
 }

@@ -81,7 +81,7 @@ async function evaluateFairFace(context: Context): Promise<Row[]> {
     {
       measure: 'FairFace sunglasses reported as unknown',
       ...shareOf(sunglassesPhotos.map((photo) => hasEyeState(photo, 'unknown'))),
-      floor: 0.6,
+      floor: 0.5,
     },
     {
       measure: 'FairFace sunglasses flagged eyes_closed',

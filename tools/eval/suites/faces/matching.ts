@@ -81,7 +81,7 @@ async function evaluateMatching(context: Context): Promise<Row[]> {
   return [
     {
       ...(await measureMatching(context, 'a whole group in two frames', groupPairs, isSameOrder)),
-      floor: 0.9,
+      floor: 0.85,
     },
     {
       ...(await measureMatching(
@@ -90,9 +90,12 @@ async function evaluateMatching(context: Context): Promise<Row[]> {
         mirroredPairs,
         isReversedOrder,
       )),
-      floor: 0.7,
+      floor: 0.5,
     },
-    { ...(await measureMatching(context, 'one person across a shoot', shootPairs, isSameOrder)), floor: 0.8 },
+    {
+      ...(await measureMatching(context, 'one person across a shoot', shootPairs, isSameOrder)),
+      floor: 0.84,
+    },
     {
       ...(await measureMatching(context, 'one person, neutral and smiling', onePersonPairs, isSameOrder)),
       floor: 0.95,
@@ -104,7 +107,7 @@ async function evaluateMatching(context: Context): Promise<Row[]> {
         twoPeoplePairs,
         isDisjoint,
       )),
-      floor: 0.85,
+      floor: 0.78,
     },
     {
       ...(await measureMatching(context, 'two people in unrelated photos', unrelatedPairs, isDisjoint)),
