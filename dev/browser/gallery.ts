@@ -40,18 +40,29 @@ async function readCaptureTime(bytes: ArrayBuffer): Promise<string | null> {
   return captureTime(tags?.DateTimeOriginal);
 }
 
-/** A chosen file joins the gallery, as if it had been there all along. */
+function readPixelCount(uri: string): Promise<number> {
+  const image = new Image();
+  return new Promise((resolve) => {
+    image.onload = () => resolve(image.naturalWidth * image.naturalHeight);
+    image.onerror = () => resolve(0);
+    image.src = uri;
+  });
+}
+
+/** Adds `file` to the stand-in gallery and returns it as a picked photo. */
 export async function importFile(file: File): Promise<PickedPhoto> {
   const bytes = await file.arrayBuffer();
   const blob = new Blob([bytes], { type: file.type });
   const id = await hashOf(bytes);
   const item = await addItem(id, file.name, blob).catch(logFailure('Adding to the gallery'));
+  const uri = URL.createObjectURL(blob);
   return {
     id,
-    uri: URL.createObjectURL(blob),
+    uri,
     assetId: item && !isDenied() ? item.id : null,
     fileName: file.name,
     mimeType: file.type || `image/${/\.(\w+)$/.exec(file.name)?.[1].toLowerCase() ?? 'jpeg'}`,
+    pixelCount: await readPixelCount(uri),
     takenAt: await readCaptureTime(bytes),
   };
 }

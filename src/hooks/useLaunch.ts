@@ -9,13 +9,16 @@ import { useUsageStore } from '@/store/usageStore';
 import { logFailure } from '@/utils/logFailure';
 import { onForeground } from '@/utils/onForeground';
 
+/** Deleting orphaned files lists a directory per comparison on the JS thread, so it waits for the first screen. */
+const CLEANUP_DELAY_MS = 5000;
+
 /** A phone keeps an app in memory for days, so a return to the foreground counts as a launch. */
 function catchUp(services: Services) {
   readClock();
   recheckLicense(services).catch(logFailure('The licence check'));
 }
 
-async function launch(services: Services) {
+async function loadStoredState(services: Services) {
   await Promise.all([
     useSettingsStore.persist.rehydrate(),
     useUsageStore.persist.rehydrate(),
@@ -25,24 +28,25 @@ async function launch(services: Services) {
   ]);
   fitHistoryLimit(useHistoryStore.getState().keys.length).catch(logFailure('Saving the history limit'));
   catchUp(services);
-  void tidyHistory(services.files);
 }
 
-/** Reads what is stored and starts the upkeep. True once the first screen can be drawn. */
+/** Loads the stored state and starts background maintenance. Returns true once the first screen can render. */
 export function useLaunch(services: Services): boolean {
   const [isReady, setIsReady] = useState(false);
 
   useEffect(() => {
-    void launch(services).then(() => setIsReady(true));
+    void loadStoredState(services).then(() => setIsReady(true));
   }, [services]);
 
   useEffect(() => {
     if (!isReady) return undefined;
     const stopClock = startClock();
-    const stopWatching = onForeground(() => catchUp(services));
+    const cleanupTimer = setTimeout(() => void tidyHistory(services.files), CLEANUP_DELAY_MS);
+    const unsubscribe = onForeground(() => catchUp(services));
     return () => {
       stopClock();
-      stopWatching();
+      clearTimeout(cleanupTimer);
+      unsubscribe();
     };
   }, [isReady, services]);
 

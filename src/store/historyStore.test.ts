@@ -6,7 +6,7 @@ import { phoneServices } from '@/services/phone';
 
 import { compare, launch, renderWithServices, until } from '../../test/phone/app';
 import { device } from '../../test/phone/device';
-import { appFiles } from '../../test/phone/disk';
+import { appFiles, writeToCache } from '../../test/phone/disk';
 import { usePhotoSource } from '../../test/phone/photoSource';
 import format1 from '../../test/stored/format-1.json';
 import { useEntitlementStore } from './entitlementStore';
@@ -106,6 +106,16 @@ describe('the history', () => {
     expect(filesOf(second)).toEqual([]);
   });
 
+  test('deletes files without a record shortly after launch', async () => {
+    await phoneServices.files.keep(writeToCache('Temporary', 'jpg', ''), 'thumbnails/unsaved-id/1.jpg');
+    jest.useFakeTimers();
+    await launch();
+
+    await act(() => jest.advanceTimersByTimeAsync(5000));
+
+    expect(appFiles()).toEqual([]);
+  });
+
   test('prunes the oldest with their files, and clears', async () => {
     device.access = 'none';
     const app = await launch();
@@ -147,9 +157,6 @@ describe('a full disk', () => {
       for (const uri of [source.current.uri, source.current.thumbnailUri]) {
         expect(appFiles().some((path) => uri.endsWith(path))).toBe(true);
       }
-
-      await launch();
-      expect(appFiles()).toEqual([]);
     },
   );
 

@@ -81,6 +81,19 @@ describe('a comparison', () => {
     ]);
   });
 
+  test.each([
+    [2, { width: 4000, height: 3000 }],
+    [1, { width: 8000, height: 6000 }],
+  ])('decodes %i at a time when the largest photo is %j', async (expectedCount, largestSize) => {
+    const decode = jest.fn(() => new Promise(() => {}));
+    const app = await launch({ imaging: { decode } });
+    await pick(app, addToLibrary({}, {}, largestSize));
+
+    await act(async () => app.current.start('pet'));
+
+    expect(decode).toHaveBeenCalledTimes(expectedCount);
+  });
+
   test('starts once on a double tap', async () => {
     const app = await launch();
     await pick(app);

@@ -18,6 +18,8 @@ export interface PickedPhoto {
   assetId: string | null;
   fileName: string | null;
   mimeType: string;
+  /** Width times height, or 0 if the picker could not read the header. */
+  pixelCount: number;
   takenAt: string | null;
 }
 

@@ -97,10 +97,9 @@ export async function launch(providers: Partial<Services> = {}) {
     }),
     services,
   );
-  // Not `waitFor`, which would advance fake timers. The second call awaits the cleanup that launch queues.
-  await settle();
+  // Not `waitFor`, which would advance fake timers.
+  await act(async () => {});
   expect(app.current.isReady).toBe(true);
-  await settle();
   return app;
 }
 type App = Awaited<ReturnType<typeof launch>>;

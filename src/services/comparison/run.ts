@@ -37,33 +37,45 @@ function sourcesOf({ photos }: Comparison, prepared: PreparedPhoto[]): FinishedR
   return sources;
 }
 
-/** Resizes, checks faces, sends and ranks. However it ends, no copy is left but the returned `sources`. */
+/** A decoded photo takes 4 to 8 bytes per pixel. Two of this size need less memory than one of 48 megapixels. */
+const MAX_PIXELS_FOR_PARALLEL_DECODING = 16_500_000;
+
+const getBatchSize = (photos: PickedPhoto[]) =>
+  photos.every(({ pixelCount }) => pixelCount <= MAX_PIXELS_FOR_PARALLEL_DECODING) ? 2 : 1;
+
+/** Resizes, checks faces, uploads and ranks. Always deletes its temporary files, except the returned `sources`. */
 export async function runComparison(
   { imaging, faces, files }: DeviceServices,
   { photos, purpose, language, signal, onProgress }: RunRequest,
 ): Promise<FinishedRun> {
-  const temporary = new Set<string>();
+  const temporaryUris = new Set<string>();
 
-  function reach(stage: Stage, photosDone: number) {
+  function reportProgressOrAbort(stage: Stage, photosDone: number) {
     if (signal.aborted) throw new Error('The comparison was cancelled.');
     onProgress(stage, photosDone);
   }
 
   try {
-    // One at a time, since a decoded original takes 50 to 200 MB.
+    const numberedPhotos = photos.map((photo, index) => ({ ...photo, pickNumber: index + 1 }));
+    const batchSize = getBatchSize(photos);
     const prepared: PreparedPhoto[] = [];
-    for (const [index, photo] of photos.entries()) {
-      reach('resizing', index);
-      prepared.push(await preparePhoto(imaging, { ...photo, pickNumber: index + 1 }, temporary));
+    for (let offset = 0; offset < photos.length; offset += batchSize) {
+      reportProgressOrAbort('resizing', offset);
+      const tasks = numberedPhotos
+        .slice(offset, offset + batchSize)
+        .map((photo) => preparePhoto(imaging, photo, temporaryUris));
+      // If one task fails, the other must finish writing before the temporary files are deleted.
+      await Promise.allSettled(tasks);
+      prepared.push(...(await Promise.all(tasks)));
     }
 
     const checked: CheckedPhoto[] = [];
     for (const [index, photo] of prepared.entries()) {
-      reach('faces', index);
+      reportProgressOrAbort('faces', index);
       checked.push({ ...photo, faceSignal: faceSignalOf(photo.id, await faces.detect(photo.faceCheck)) });
     }
 
-    reach('sending', 0);
+    reportProgressOrAbort('sending', 0);
     const reply = await requestComparison(files, {
       photos: checked.map(({ upload, faceSignal }) => ({ uri: upload.uri, hint: hintOf(faceSignal) })),
       purpose,
@@ -71,12 +83,12 @@ export async function runComparison(
       signal,
       onSent: () => onProgress('ranking', 0),
     });
-    reach('ranking', photos.length);
+    reportProgressOrAbort('ranking', photos.length);
 
     const comparison = assembleComparison(checked, purpose, reply);
-    for (const { thumbnail } of prepared) temporary.delete(thumbnail.uri);
+    for (const { thumbnail } of prepared) temporaryUris.delete(thumbnail.uri);
     return { comparison, sources: sourcesOf(comparison, prepared) };
   } finally {
-    discardAll(files, temporary);
+    discardAll(files, temporaryUris);
   }
 }

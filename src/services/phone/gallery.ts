@@ -36,9 +36,9 @@ async function mayAdd(): Promise<boolean> {
   return (await readPermission()).granted || (await requestPermissionsAsync(true, ['photo'])).granted;
 }
 
-async function describe(picked: ImagePickerAsset, mayRead: boolean): Promise<PickedPhoto> {
+async function toPickedPhoto(picked: ImagePickerAsset, hasReadAccess: boolean): Promise<PickedPhoto> {
   const takenAt = captureTime(picked.exif?.DateTimeOriginal);
-  const assetId = mayRead
+  const assetId = hasReadAccess
     ? await resolveAssetId(picked, takenAt).catch(logFailure('Finding an asset'))
     : null;
   return {
@@ -47,6 +47,7 @@ async function describe(picked: ImagePickerAsset, mayRead: boolean): Promise<Pic
     assetId: assetId ?? null,
     fileName: picked.fileName ?? null,
     mimeType: picked.mimeType ?? 'image/jpeg',
+    pixelCount: picked.width * picked.height,
     takenAt,
   };
 }
@@ -71,7 +72,7 @@ export const gallery: Gallery = {
       preferredAssetRepresentationMode: UIImagePickerPreferredAssetRepresentationMode.Current,
     });
     const { granted } = await readPermission();
-    return Promise.all((assets ?? []).map((picked) => describe(picked, granted)));
+    return Promise.all((assets ?? []).map((picked) => toPickedPhoto(picked, granted)));
   },
 
   async locate(assetId) {
