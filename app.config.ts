@@ -45,8 +45,9 @@ const UNWANTED_PERMISSIONS = [
 ];
 
 /** The app's config, for the Expo project in `projectRoot`. */
-export function winnowConfig(projectRoot: string): ExpoConfig {
-  const asset = (name: string) => `./${path.relative(projectRoot, path.join(__dirname, 'assets', name))}`;
+export function createAppConfig(projectRoot: string): ExpoConfig {
+  const getAssetPath = (name: string) =>
+    `./${path.relative(projectRoot, path.join(__dirname, 'assets', name))}`;
   const locales = readPrompts();
   return {
     name: 'Winnow',
@@ -56,13 +57,18 @@ export function winnowConfig(projectRoot: string): ExpoConfig {
     platforms: ['ios', 'android'],
     orientation: 'portrait',
     userInterfaceStyle: 'automatic',
-    icon: asset('icon.png'),
+    icon: getAssetPath('icon.png'),
     locales,
     ios: {
       bundleIdentifier: IDENTIFIER,
       buildNumber: '1',
       config: { usesNonExemptEncryption: false },
-      infoPlist: { ...locales.en.ios, CFBundleAllowMixedLocalizations: true },
+      infoPlist: {
+        ...locales.en.ios,
+        CFBundleAllowMixedLocalizations: true,
+        // Cleartext HTTP is allowed only on the local network, for development builds.
+        NSAppTransportSecurity: { NSAllowsArbitraryLoads: false, NSAllowsLocalNetworking: true },
+      },
       privacyManifests: {
         NSPrivacyTracking: false,
         NSPrivacyTrackingDomains: [],
@@ -79,8 +85,8 @@ export function winnowConfig(projectRoot: string): ExpoConfig {
       allowBackup: false,
       blockedPermissions: UNWANTED_PERMISSIONS.map((name) => `android.permission.${name}`),
       adaptiveIcon: {
-        foregroundImage: asset('adaptive-icon.png'),
-        monochromeImage: asset('monochrome-icon.png'),
+        foregroundImage: getAssetPath('adaptive-icon.png'),
+        monochromeImage: getAssetPath('monochrome-icon.png'),
         backgroundColor: CORAL,
       },
     },
@@ -93,7 +99,7 @@ export function winnowConfig(projectRoot: string): ExpoConfig {
       [
         'expo-splash-screen',
         {
-          image: asset('splash-icon.png'),
+          image: getAssetPath('splash-icon.png'),
           // Android masks the image to a 192 dp circle, which must contain its corners.
           imageWidth: 128,
           backgroundColor: PAGE.light,
@@ -110,5 +116,5 @@ export default function productionConfig({ projectRoot }: ConfigContext): ExpoCo
   if (process.env.NODE_ENV === 'production' && !server.success) {
     throw new Error('A production build needs EXPO_PUBLIC_API_URL, set to the https address of your server.');
   }
-  return winnowConfig(projectRoot);
+  return createAppConfig(projectRoot);
 }

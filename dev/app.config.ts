@@ -3,11 +3,11 @@ import 'tsx/cjs';
 
 import type { ConfigContext, ExpoConfig } from 'expo/config';
 
-import { winnowConfig } from '../app.config';
+import { createAppConfig } from '../app.config';
 
 export default function developmentConfig({ projectRoot }: ConfigContext): ExpoConfig {
   return {
-    ...winnowConfig(projectRoot),
+    ...createAppConfig(projectRoot),
     platforms: ['ios', 'android', 'web'],
     web: { output: 'single', favicon: '../assets/favicon.png' },
     // The routes belong to the root project.
