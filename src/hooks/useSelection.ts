@@ -1,5 +1,5 @@
 import { MAX_PHOTOS } from '@winnow/contract';
-import { useCallback, useMemo, useRef, useState } from 'react';
+import { useCallback, useEffect, useMemo, useRef, useState } from 'react';
 
 import { useServices } from '@/services/context';
 import { FREE_MAX_PHOTOS } from '@/services/quota';
@@ -12,6 +12,8 @@ import {
   useSelectionStore,
   type PickOutcome,
 } from '@/store/selectionStore';
+import { logFailure } from '@/utils/logFailure';
+import { onForeground } from '@/utils/onForeground';
 
 import { useIsPremium } from './usePremium';
 
@@ -51,6 +53,14 @@ export function usePicking() {
       setIsPicking(false);
     }
   }, [gallery, files]);
+
+  // Android does not restart the app when access is granted in the system settings.
+  useEffect(() => {
+    if (access !== 'denied') return undefined;
+    return onForeground(() => {
+      gallery.requestAccess().then(setAccess, logFailure('Reading the photo permission'));
+    });
+  }, [access, gallery]);
 
   return { pick, isPicking, access };
 }

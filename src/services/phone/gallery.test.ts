@@ -61,6 +61,17 @@ describe('picking', () => {
     },
   );
 
+  test('detects access that was granted in the system settings', async () => {
+    device.access = 'none';
+    const app = await launch();
+    await pick(app);
+
+    device.access = 'all';
+    await returnToApp();
+
+    expect(app.current.access).toBe('granted');
+  });
+
   test('deletes the copy of each photo that leaves the selection', async () => {
     const app = await launch();
     await pick(app, addToLibrary({ name: 'a.jpg' }, { name: 'b.jpg' }, { name: 'c.jpg' }, { name: 'd.jpg' }));
