@@ -1,5 +1,6 @@
 import { expect, test } from '../frame';
-import { dragByTouch, getCenter } from '../screens/helpers';
+import { getCenter } from '../screens/helpers';
+import { dragHorizontally, pinchOut } from './gestures';
 import {
   BLINK_SET,
   compareWithReply,
@@ -10,24 +11,6 @@ import {
   getZoomScale,
 } from './helpers';
 import { createPairWithBlurredFace, FACE_CENTERS } from './photos';
-
-/** Spreads two touch points from 60 to 300 pixels apart, around the center of `locator`. */
-async function pinchOut(locator) {
-  const { x, y } = await getCenter(locator);
-  const createTouchPoints = (offset) => [
-    { id: 0, x: x - offset, y },
-    { id: 1, x: x + offset, y },
-  ];
-  const session = await locator.page().context().newCDPSession(locator.page());
-  await session.send('Input.dispatchTouchEvent', { type: 'touchStart', touchPoints: createTouchPoints(30) });
-  for (let offset = 40; offset <= 150; offset += 10) {
-    await session.send('Input.dispatchTouchEvent', {
-      type: 'touchMove',
-      touchPoints: createTouchPoints(offset),
-    });
-  }
-  await session.send('Input.dispatchTouchEvent', { type: 'touchEnd', touchPoints: [] });
-}
 
 test.describe('on the real server', () => {
   test.use({ backend: 'real' });
@@ -68,7 +51,7 @@ test.describe('Photo Detail on #2', () => {
     { direction: 'right', x: 170, expectedRank: 1 },
   ]) {
     test(`evidence: a swipe to the ${direction} shows #${expectedRank}`, async ({ app, page }) => {
-      await dragByTouch(getStage(app), { x });
+      await dragHorizontally(getStage(app), x);
       await expect(app.heading(`#${expectedRank} of 3`)).toBeVisible();
       await expect(page.getByTestId(`photo-${expectedRank}`)).toBeInViewport({ ratio: 0.99 });
     });
@@ -79,7 +62,7 @@ test.describe('Photo Detail on #2', () => {
     await expect.poll(() => getZoomScale(app, 2)).toBeCloseTo(2.5);
     const initialCenter = await getCenter(page.getByTestId('photo-2'));
 
-    await dragByTouch(getStage(app), { x: -170 });
+    await dragHorizontally(getStage(app), -170);
 
     await expect
       .poll(async () => (await getCenter(page.getByTestId('photo-2'))).x)

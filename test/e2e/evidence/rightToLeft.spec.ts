@@ -1,6 +1,6 @@
 import arabic from '../../../src/i18n/locales/ar.json';
 import { expect, test } from '../frame';
-import { dragByTouch } from '../screens/helpers';
+import { dragHorizontally } from './gestures';
 import { BLINK_SET, compareWithReply, getRelativeBox, getSwitch, LEFT_BOX } from './helpers';
 
 test.use({ locale: 'ar' });
@@ -21,6 +21,20 @@ test('evidence: in Arabic a flaw highlight is not mirrored', async ({ app, page 
 });
 
 test('evidence: in Arabic a swipe to the right shows the next rank', async ({ page }) => {
-  await dragByTouch(page.getByRole('img', { name: '#2' }), { x: 170 });
+  await dragHorizontally(page.getByRole('img', { name: '#2' }), 170);
   await expect(page.getByTestId('photo-3')).toBeInViewport({ ratio: 0.99 });
+});
+
+test('in an Arabic sentence the # is drawn to the left of its number', async ({ app }) => {
+  const sentence = app.text(arabic.photo.comparedWith.split('#')[0].trim());
+  const [signX, digitX] = await sentence.evaluate(({ firstChild: textNode }) =>
+    ['#', '1'].map((character) => {
+      const index = textNode.data.indexOf(character);
+      const range = new Range();
+      range.setStart(textNode, index);
+      range.setEnd(textNode, index + 1);
+      return range.getBoundingClientRect().x;
+    }),
+  );
+  expect(signX).toBeLessThan(digitX);
 });
