@@ -1,17 +1,26 @@
 import { ramp } from '../../numbers';
+import type { Face } from '../../vision/faces';
 import { smoothMeasurement } from '../portrait/frames';
 import { createSubjectCheck } from '../portrait/subjectCheck';
 import { isFaceMeasurable } from '../portrait/visibility';
 
-/** A Gaussian blur of 1 px on a 75 px face, or of 2 px on a 300 px face. */
-const BLURRED_SHARPNESS = 0.45;
-/** The largest usual difference between shifted copies of one photo. */
-export const SHARPNESS_NOISE = 0.04;
-const BASE_POINTS = 4;
+/** The sharpness left by a Gaussian blur of about 1% of the face's width, which is given in pixels. */
+const SMALL_FACE = { width: 110, threshold: 0.45 };
+const LARGE_FACE = { width: 200, threshold: 0.32 };
+/** Nine in ten shifted copies of a photo differ by less. */
+export const SHARPNESS_NOISE = 0.06;
+/** `face_soft` and the technical sub-score already charge for blur, so the flag adds little near its threshold. */
+const BASE_POINTS = 3;
 const SEVERITY_POINTS = 30;
+
+function computeBlurThreshold({ box }: Face): number {
+  const sizeFraction = ramp(box.width, SMALL_FACE.width, LARGE_FACE.width);
+  return SMALL_FACE.threshold + sizeFraction * (LARGE_FACE.threshold - SMALL_FACE.threshold);
+}
 
 export const checkFaceBlur = createSubjectCheck('face_blur', (subject) => {
   const sharpness = smoothMeasurement(subject, (face) => face.sharpness, SHARPNESS_NOISE);
-  if (sharpness >= BLURRED_SHARPNESS || !isFaceMeasurable(subject.face)) return 0;
-  return BASE_POINTS + SEVERITY_POINTS * ramp(sharpness, BLURRED_SHARPNESS, 0);
+  const threshold = computeBlurThreshold(subject.face);
+  if (sharpness >= threshold || !isFaceMeasurable(subject.face)) return 0;
+  return BASE_POINTS + SEVERITY_POINTS * ramp(sharpness, threshold, 0) ** 2;
 });

@@ -5,7 +5,7 @@ import { createSubjectCheck } from '../portrait/subjectCheck';
 import { isFaceMeasurable } from '../portrait/visibility';
 
 const DARKNESS_THRESHOLD = 0.5;
-/** The largest usual difference between shifted copies of one photo. */
+/** About the difference between shifted copies of one photo. */
 const UNDERLIT_NOISE = 0.08;
 /** The photo's 90th percentile luma: a white studio backdrop stays below the first, a sky or window reaches the second. */
 const BACKLIGHT_RANGE = [240, 252] as const;

@@ -6,17 +6,17 @@ import { createSubjectCheck } from '../portrait/subjectCheck';
 /** The creases below the eyes do not show on a smaller (in pixels), softer or more turned (in degrees) face. */
 const MIN_FACE_WIDTH = 70;
 const MIN_SHARPNESS = 0.5;
-const MAX_HEAD_TURN = 22;
+const MAX_HEAD_TURN = 25;
 /** A smile that shows teeth. A slight, closed smile leaves the eyes at rest without looking forced. */
-const MIN_MOUTH_SMILE = 0.35;
-const MIN_MOUTH_GAP = 0.09;
-/** The median `eyeSmile` of the London set's neutral faces, and the level that nine in ten of them stay below. */
-const NEUTRAL_EYE_SMILE = 0.35;
-const MAX_NEUTRAL_EYE_SMILE = 0.47;
+const MIN_MOUTH_SMILE = 0.5;
+export const TEETH_VISIBLE_GAP = 0.1;
+/** About the 95th percentile and the maximum of `eyeSmile` on the London set's neutral faces. */
+const NEUTRAL_EYE_SMILE = 0.33;
+const MAX_NEUTRAL_EYE_SMILE = 0.42;
 /** The median difference between one person's neutral and smiling eyes in the same set. */
-const EYE_SMILE_DIFFERENCE = 0.14;
-/** The largest usual difference between shifted copies of one photo. */
-const EYE_SMILE_NOISE = 0.03;
+const EYE_SMILE_DIFFERENCE = 0.23;
+/** About the difference between shifted copies of one photo. */
+const EYE_SMILE_NOISE = 0.05;
 /** Cancels about what the smile gained over a neutral face. */
 const POINTS = 14;
 
@@ -28,7 +28,7 @@ const isEyeSmileMeasurable = ({ box, sharpness, head, light }: Face): boolean =>
   light.clippedFraction < 0.25;
 
 const hasOpenSmile = ({ expression }: Face): boolean =>
-  expression.mouthSmile >= MIN_MOUTH_SMILE && expression.mouthGap >= MIN_MOUTH_GAP;
+  expression.mouthSmile >= MIN_MOUTH_SMILE && expression.mouthGap >= TEETH_VISIBLE_GAP;
 
 /** A smiling mouth under neutral eyes and cheeks. A frame in which the same eyes do smile raises the threshold. */
 export const checkForcedSmile = createSubjectCheck('forced_smile', (subject) => {

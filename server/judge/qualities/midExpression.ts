@@ -1,6 +1,7 @@
 import { ramp } from '../../numbers';
 import type { Face } from '../../vision/faces';
-import { smoothMeasurement } from '../portrait/frames';
+import { scaleLandmarkNoise, smoothMeasurement } from '../portrait/frames';
+import { computeProminence } from '../portrait/prominence';
 import { createSubjectCheck } from '../portrait/subjectCheck';
 import { computeFaceVisibility } from '../portrait/visibility';
 
@@ -11,7 +12,7 @@ const MOUTH_GAP_RANGE = [0.06, 0.22] as const;
 const PUCKER_RANGE = [0.7, 0.58] as const;
 /** An open mouth is a smile or a laugh from the first value, and speech or a grimace below the second. */
 const SMILE_RANGE = [0.6, 0.25] as const;
-/** The largest usual difference between shifted copies of one photo. */
+/** About the difference between shifted copies of one photo. */
 const DISTORTION_NOISE = 0.1;
 
 function computeMouthDistortion(face: Face): number {
@@ -21,7 +22,7 @@ function computeMouthDistortion(face: Face): number {
 }
 
 /** A face caught talking, yawning or grimacing. */
-export const checkMidExpression = createSubjectCheck(
-  'mid_expression',
-  (subject) => MAX_POINTS * smoothMeasurement(subject, computeMouthDistortion, DISTORTION_NOISE),
-);
+export const checkMidExpression = createSubjectCheck('mid_expression', (subject) => {
+  const noise = scaleLandmarkNoise(DISTORTION_NOISE, subject.face);
+  return MAX_POINTS * computeProminence(subject) * smoothMeasurement(subject, computeMouthDistortion, noise);
+});

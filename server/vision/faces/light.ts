@@ -23,8 +23,8 @@ export interface FaceLight {
   unevenness: number;
 }
 
-/** The luma of white over that of a sclera, which the eyelids shade. */
-const SCLERA_GAIN = 1.3;
+/** The luma of white over that of a sclera, which the brow and the eyelids shade under overhead light. */
+const SCLERA_GAIN = 1.75;
 /** The luma of white over the highlights of the darkest skin in the London set, downscaled to a small face. */
 const DARK_SKIN_GAIN = 1.5;
 /** Every studio portrait of the London set is above the first. Below the second, facial features are hard to see. */

@@ -14,7 +14,7 @@ export interface PortraitMeasurements {
   /** From 0 (heavily blurred) to 1 (sharp), independent of exposure. Below 0.4 the blur is plainly visible. */
   sharpness: number;
   light: FaceLight;
-  /** The skin colour's distance from natural skin: under 10 in white light, and over 18 in a plain cast. */
+  /** The skin colour's distance from natural skin: under 10 in white light, and over 20 in a plain cast. */
   skinCast: number;
 }
 

@@ -1,5 +1,6 @@
 import type { FlawCode } from '@winnow/contract';
 
+import { TEETH_VISIBLE_GAP } from '../../../../server/judge/flaws/forcedSmile';
 import { createFaceComposite, createMouthComposite, type FaceInPhoto } from '../../../../test/faceVariants';
 import { blurred, darkened, tinted } from '../../../../test/photos';
 import { createMotionBlurredCopy } from '../../../../test/sceneVariants';
@@ -42,8 +43,6 @@ const FLOORS = {
   face_dark: { precision: 0, recall: 0 },
   skin_tone: { precision: 0, recall: 0 },
 };
-/** In eye spans: a smile that shows teeth. */
-const MIN_MOUTH_GAP = 0.1;
 
 const attachFace = async ({ engine }: Context, { jpeg }: LabelledPhoto): Promise<FaceInPhoto> => ({
   jpeg,
@@ -76,7 +75,7 @@ async function evaluateForcedSmiles(context: Context, photos: LabelledPhoto[]): 
   for (const smiling of photos.filter(({ label }) => label.expression === 'smiling')) {
     const neutral = photos.find((photo) => photo !== smiling && photo.label.person === smiling.label.person);
     const source = await attachFace(context, smiling);
-    if (!neutral || source.face.expression.mouthGap < MIN_MOUTH_GAP) continue;
+    if (!neutral || source.face.expression.mouthGap < TEETH_VISIBLE_GAP) continue;
     const composite = await createMouthComposite(await attachFace(context, neutral), source);
     const [compositeResult, smilingResult] = await context.engine.judge([composite, smiling.jpeg]);
     cases.push(
