@@ -64,15 +64,19 @@ function detectFingersOverFace({ points, box, confidence }: Hand, subject: BodyS
 
 /** The hand model misses a motion-blurred hand, but the pose model still locates its wrist. */
 function detectPalmsOverFace({ sides, head, nose }: Skeleton): Detection[] {
-  return sides
-    .filter(({ elbow, wrist }) => areVisible(elbow, wrist) && wrist.y < elbow.y)
-    .map((arm) => {
-      const palm = extendForearm(arm, WRIST_TO_PALM * head.width);
-      return {
-        evidence: ramp(distance(palm, nose) / head.width, ...PALM_TO_NOSE),
-        box: boxAround(palm, head.width),
-      };
-    });
+  return (
+    sides
+      .filter(({ elbow, wrist }) => areVisible(elbow, wrist) && wrist.y < elbow.y)
+      // With the elbow above the chin, the hand is behind the head.
+      .filter(({ elbow }) => elbow.y > head.y + head.height)
+      .map((arm) => {
+        const palm = extendForearm(arm, WRIST_TO_PALM * head.width);
+        return {
+          evidence: ramp(distance(palm, nose) / head.width, ...PALM_TO_NOSE),
+          box: boxAround(palm, head.width),
+        };
+      })
+  );
 }
 
 /** A hand on the eyes, nose or mouth. A hand under the chin, in the hair or beside the cheek is a pose. */

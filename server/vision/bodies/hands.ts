@@ -20,7 +20,7 @@ const MAX_INWARD_OFFSET = 0.3;
 const MAX_COVERED_FACE_CONFIDENCE = 0.82;
 /** In pixels. Beside a smaller face, a finger is under three pixels wide. */
 const MIN_FACE_WIDTH = 32;
-/** In a larger group, only hands near a face are examined. */
+/** In a larger group, a face is examined only when a wrist is near it. */
 const MAX_PORTRAIT_PEOPLE = 2;
 /** Between these confidences the window holds part of a hand, so the model runs again, centred on it. */
 const PARTIAL_CONFIDENCE = 0.2;
@@ -70,7 +70,8 @@ function listWindows(skeletons: Skeleton[], faces: Face[]): HandWindow[] {
     .flatMap((skeleton) => skeleton.sides.map((side) => ({ ...side, skeleton })))
     .sort((first, second) => computeNoseDistance(first) - computeNoseDistance(second));
   const windows = arms.filter(isRaisedToFace).map(createWristWindow);
-  if (Math.max(faces.length, skeletons.length) <= MAX_PORTRAIT_PEOPLE) {
+  const peopleCount = Math.max(faces.length, skeletons.length);
+  if (peopleCount <= MAX_PORTRAIT_PEOPLE) {
     windows.push(
       ...faces
         .filter(
@@ -81,9 +82,9 @@ function listWindows(skeletons: Skeleton[], faces: Face[]): HandWindow[] {
           side: WINDOW_SIDE * box.width,
           heading: -Math.PI / 2,
         })),
-      ...arms.filter(isBesideTorso).map(createWristWindow),
     );
   }
+  if (peopleCount === 1) windows.push(...arms.filter(isBesideTorso).map(createWristWindow));
   // The pose model often locates both wrists on the one visible hand.
   return windows.filter(
     (window, index) =>
