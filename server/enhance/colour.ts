@@ -21,3 +21,7 @@ export function convertTintToGains([warm, green]: Tint): number[] {
   const lumaGain = computeLuma(redGain, greenGain, blueGain);
   return [redGain, greenGain, blueGain].map((gain) => gain / lumaGain);
 }
+
+/** Skin of every tone has more red than green, and about as much green as blue or more. */
+export const hasSkinHue = (red: number, green: number, blue: number): boolean =>
+  red > 1.12 * green + 2 && green > 0.9 * blue;

@@ -33,7 +33,7 @@ const MAX_CHROMA_BLUR_SIGMA = 8;
 const MAX_CHROMA_NOISE = 0.25;
 
 /** Returns the strength of the finishing touches, from 0 to 1. A photo whose colours are corrected gets less. */
-const computeFinishStrength = ({ cast }: Analysis) => 1 - 0.75 * ramp(Math.hypot(...cast), 0.01, 0.05);
+const computeFinishStrength = ({ cast }: Analysis) => 1 - 0.85 * ramp(Math.hypot(...cast), 0, 0.04);
 
 export async function createEdit(photo: Image, analysis: Analysis): Promise<Edit> {
   const { subjects, exposure, dullness, shadowStrength, isMonochrome } = analysis;

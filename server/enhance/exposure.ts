@@ -1,5 +1,6 @@
 import { ramp } from '../numbers';
 import type { Pixels } from '../vision/image';
+import { hasSkinHue } from './colour';
 import type { ToneCurve } from './curves';
 import { extractExposureFeatures } from './exposureFeatures';
 import { computeMeanLevel } from './histogram';
@@ -51,15 +52,19 @@ function findGain({ lumaHistogram, highlightLevel }: Statistics, subjects: Subje
   return gain;
 }
 
-/** The fraction of the top third of the frame that has the deep blue of the sky after sunset. */
-function measureTwilightFraction({ width, height, rgb }: Pixels): number {
-  const pixelCount = (width * height) / 3;
-  let twilightCount = 0;
-  for (let offset = 0; offset < 3 * pixelCount; offset += 3) {
-    const [red, green, blue] = rgb.subarray(offset, offset + 3);
-    if (blue > 30 && blue < 160 && red < 0.25 * blue && green < 0.5 * blue) twilightCount++;
+/** The deep blue of the sky after sunset. */
+const isTwilightBlue = (red: number, green: number, blue: number) =>
+  blue > 30 && blue < 160 && red < 0.25 * blue && green < 0.5 * blue;
+
+function measureColourFraction(
+  rgb: Uint8Array,
+  isMatch: (red: number, green: number, blue: number) => boolean,
+) {
+  let matchCount = 0;
+  for (let offset = 0; offset < rgb.length; offset += 3) {
+    if (isMatch(rgb[offset], rgb[offset + 1], rgb[offset + 2])) matchCount++;
   }
-  return twilightCount / pixelCount;
+  return (3 * matchCount) / rgb.length;
 }
 
 /** Converts the network's underexposure score to a confidence from 0 to 1. */
@@ -72,14 +77,19 @@ function computeGainConfidence(score: number, { meanLuma, peakLevel }: Statistic
 }
 
 /** Converts the network's gamma estimate to a confidence from 0 to 1. */
-function computeGammaConfidence(logGamma: number, { meanLuma }: Statistics, thumbnail: Pixels): number {
-  // A gamma of 2.2 leaves a daylight photo with a mean luma above 30.
-  const nightConfidence = Math.max(
-    ramp(meanLuma, 32, 18),
-    ramp(measureTwilightFraction(thumbnail), 0.2, 0.5),
-  );
+function computeGammaConfidence(
+  logGamma: number,
+  { meanLuma }: Statistics,
+  { rgb }: Pixels,
+  hasFaces: boolean,
+): number {
+  const twilightFraction = measureColourFraction(rgb.subarray(0, rgb.length / 3), isTwilightBlue);
+  // A gamma of 2.2 leaves a daylight photo with a mean luma above 30, and its top third lighter than twilight.
+  const nightConfidence = Math.max(ramp(meanLuma, 32, 18), ramp(twilightFraction, 0.2, 0.5));
+  // A frame filled with dark skin resembles a darkened one, and without a face its light cannot be measured.
+  const skinConfidence = hasFaces ? 0 : ramp(measureColourFraction(rgb, hasSkinHue), 0.6, 0.75);
   // An estimate below the start of this ramp is within the network's error.
-  return ramp(logGamma, 0.28, 0.45) * (1 - nightConfidence);
+  return ramp(logGamma, 0.28, 0.45) * (1 - Math.max(nightConfidence, skinConfidence));
 }
 
 /** Returns the correction for an underexposed photo or for dark midtones. A night scene gets none. */
@@ -92,7 +102,8 @@ export function estimateExposureCorrection(
 
   const [logGamma, underexposureScore] = runNetwork(EXPOSURE_NETWORK, extractExposureFeatures(thumbnail));
   const gainConfidence = computeGainConfidence(underexposureScore, statistics);
-  const gammaConfidence = computeGammaConfidence(logGamma, statistics, thumbnail) * (1 - gainConfidence);
+  const gammaConfidence =
+    computeGammaConfidence(logGamma, statistics, thumbnail, subjects.length > 0) * (1 - gainConfidence);
   const gain = findGain(statistics, subjects) ** gainConfidence;
   const gamma = Math.min(MAX_GAMMA, Math.exp(logGamma)) ** gammaConfidence;
   return {

@@ -35,7 +35,7 @@ export async function computeGlobalCurves(
   function removeCast(level: number, channel: number): number {
     const corrected = level / castGains[channel];
     // A clipped channel stays clipped, or white highlights would take the opposite tint.
-    return corrected + Math.max(0, level - corrected) * ramp(level, 225, 255) ** 2;
+    return corrected + Math.max(0, level - corrected) * ramp(level, 235, 255) ** 2;
   }
 
   const balanced = createChannelCurves(removeCast);

@@ -1,6 +1,6 @@
 import { ramp, sum } from '../numbers';
 import type { Pixels } from '../vision/image';
-import { computeLuma } from './colour';
+import { computeLuma, hasSkinHue } from './colour';
 import { findQuantile } from './histogram';
 import type { Statistics } from './statistics';
 import type { Subject } from './subject';
@@ -17,9 +17,6 @@ const MAX_SKIN_LIFT = 2;
 /** The gain for a pixel of `luma`, for a `strength` from 0 to 1. */
 export const computeShadowGain = (luma: number, strength: number): number =>
   1 + strength * MAX_LIFT * ramp(luma, MAX_LIFTED_LUMA, 0) ** 2;
-
-/** Skin of every tone has more red than green, and about as much green as blue or more. */
-const hasSkinHue = (red: number, green: number, blue: number) => red > 1.12 * green + 2 && green > 0.9 * blue;
 
 /** The fraction of the total lift that would fall on skin-coloured pixels. */
 function computeSkinFraction({ rgb }: Pixels): number {

@@ -56,6 +56,16 @@ function sampleFeatureLuma({ luma, width, height }: Image, { box, points }: Face
   return samples;
 }
 
+function computeWellLitConfidence({ width, height }: Image, { box, light }: Face): number {
+  const brightConfidence = Math.max(ramp(light.scleraLuma, 105, 135), ramp(light.highlightLuma, 165, 200));
+  // A lit sclera that is much brighter than the skin shows that the skin is dark, not the light.
+  const darkSkinConfidence =
+    ramp(light.scleraLuma / (light.skinLuma + 1), 1.15, 1.45) * ramp(light.scleraLuma, 70, 100);
+  // In a close-up, skin tone dominates the photo's statistics, so only the face's own light is evidence.
+  const closeUpConfidence = ramp(box.width / Math.min(width, height), 0.35, 0.5) * (1 - light.underlit);
+  return Math.max(brightConfidence, darkSkinConfidence, closeUpConfidence);
+}
+
 export function measureSubject(photo: Image, face: Face, { lumaHistogram }: Statistics): Subject {
   const { scleraLuma, highlightLuma } = face.light;
   const sceneLevel = Math.max(MIN_SCENE_LEVEL, findQuantile(lumaHistogram, 0.95));
@@ -80,6 +90,6 @@ export function measureSubject(photo: Image, face: Face, { lumaHistogram }: Stat
     requiredGain,
     // No well-lit studio portrait both needs a gain above 1.12 and has highlights below 180.
     shadeConfidence: ramp(requiredGain, 1.14, 1.3) * ramp(specularLevel, 180, 150),
-    wellLitConfidence: Math.max(ramp(scleraLuma, 105, 135), ramp(highlightLuma, 165, 200)),
+    wellLitConfidence: computeWellLitConfidence(photo, face),
   };
 }

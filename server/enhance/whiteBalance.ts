@@ -32,7 +32,7 @@ export function estimateCast(thumbnail: Pixels, { meanLuma, lumaRange, lumaHisto
   );
   // Highlights that are much warmer than the cast explains are lit by a low sun or a flame.
   const excessWarmth = measureHighlightWarmth(thumbnail, findQuantile(lumaHistogram, 0.985)) - warm;
-  const warmLightConfidence = warm > 0 ? ramp(excessWarmth, 0.08, 0.16) : 0;
+  const warmLightConfidence = warm > 0 ? ramp(excessWarmth, 0.04, 0.1) : 0;
   const nightConfidence = ramp(meanLuma, 65, 40);
   // In a uniform frame, a cast cannot be told from the colour of the surface.
   const uniformConfidence = ramp(lumaRange, 50, 20);

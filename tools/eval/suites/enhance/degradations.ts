@@ -49,13 +49,13 @@ export const DEGRADATION_SUITE: Suite = {
     const shadeLargestFace = async (jpeg: Uint8Array) =>
       shadeFace(jpeg, (await context.engine.measure(jpeg)).faces[0].box);
     return [
-      { ...(await scoreRecovery(context, 'gamma 2.2', goodPhotos, darkenMidtones)), target: 5, floor: 5 },
-      { ...(await scoreRecovery(context, 'a mild cast', goodPhotos, addCast)), target: 2, floor: 2 },
-      { ...(await scoreRecovery(context, 'low contrast', goodPhotos, reduceContrast)), target: 2, floor: 2 },
+      { ...(await scoreRecovery(context, 'gamma 2.2', goodPhotos, darkenMidtones)), target: 5, floor: 5.8 },
+      { ...(await scoreRecovery(context, 'a mild cast', goodPhotos, addCast)), target: 2, floor: 2.2 },
+      { ...(await scoreRecovery(context, 'low contrast', goodPhotos, reduceContrast)), target: 2, floor: 6 },
       {
         ...(await scoreRecovery(context, 'a shaded face', portraits, shadeLargestFace)),
         target: 2,
-        floor: 2,
+        floor: 4,
       },
     ];
   },

@@ -30,12 +30,12 @@ async function scoreGoodPhotos(context: Context): Promise<Row[]> {
       unit: 'dB',
       ...(await scoreTrials(trials, measurePsnr)),
       target: MIN_GOOD_PHOTO_PSNR,
-      floor: 30,
+      floor: 32,
     },
     {
       measure: `Enhance, good photos that stay at ${MIN_GOOD_PHOTO_PSNR} dB or more`,
       ...shareOf(psnrs.map((psnr) => psnr >= MIN_GOOD_PHOTO_PSNR)),
-      floor: 0.9,
+      floor: 0.95,
     },
   ];
 }
@@ -49,7 +49,7 @@ async function scoreSkinLightness(context: Context, group: string): Promise<Row>
     unit: 'L*',
     ...(await scoreTrials(trials, measureSkinShift, findMax)),
     target: 3,
-    floor: 3,
+    floor: 2.5,
     lowerIsBetter: true,
   };
 }
@@ -60,7 +60,7 @@ async function scoreNightScenes(context: Context): Promise<Row> {
     measure: 'Enhance, largest brightening of a night scene',
     unit: 'L*',
     ...(await scoreTrials(trials, measureBrightening, findMax)),
-    floor: 7,
+    floor: 2,
     lowerIsBetter: true,
   };
 }

@@ -20,7 +20,7 @@ async function scoreAgainstReferences(context: Context, set: string, pairCount: 
 export const REFERENCE_SUITE: Suite = {
   name: 'enhance-references',
   run: async (context) => [
-    { ...(await scoreAgainstReferences(context, 'fivek-retouch', 18)), target: 23, floor: 23 },
-    { ...(await scoreAgainstReferences(context, 'lol-low-light', 112)), target: 18, floor: 17 },
+    { ...(await scoreAgainstReferences(context, 'fivek-retouch', 18)), target: 23, floor: 23.5 },
+    { ...(await scoreAgainstReferences(context, 'lol-low-light', 112)), target: 18, floor: 17.8 },
   ],
 };
