@@ -1,11 +1,12 @@
 import type { ContentType } from '@winnow/contract';
 
-import { area } from '../geometry';
+import { area, overlap } from '../geometry';
 import { maxBy, mean, median, ramp, sum } from '../numbers';
 import type { Measurements } from '../vision/measure';
 import type { DetectedObject } from '../vision/scene';
 import type { PhotoPeople } from './people';
 import { findClearestCopy, listSeriesFrames } from './scene/sameScene';
+import { ANIMAL_KINDS } from './scene/subject';
 
 type Photo = Measurements & { people: PhotoPeople };
 
@@ -18,11 +19,16 @@ const FACE_SIZE_RANGE = [0.02, 0.05] as const;
 /** The same two cases, as a person box's fraction of the photo. */
 const BODY_AREA_RANGE = [0.01, 0.09] as const;
 /** Two in three person detections are real at the first confidence, and nearly all at the second. */
-const BODY_CONFIDENCE_RANGE = [0.3, 0.6] as const;
+const BODY_CONFIDENCE_RANGE = [0.3, 0.55] as const;
 /** A person box this close to the top edge, in photo heights, has its head out of frame. */
 const HEADLESS_MARGIN = 0.015;
 /** A headless person smaller than this is incidental, such as a diner behind a plate. */
 const MIN_HEADLESS_AREA_FRACTION = 0.35;
+/** Weaker detections of animals other than cats and dogs are mostly rocks and clouds. */
+const MIN_RARE_ANIMAL_CONFIDENCE = 0.35;
+/** Two detections with this intersection over union and this confidence ratio are rival labels for one object. */
+const SAME_OBJECT_OVERLAP = 0.5;
+const RIVAL_CONFIDENCE_RATIO = 0.9;
 /** The weight of the whole set's mean content score. It decides ambiguous photos and no clear ones. */
 const SET_WEIGHT = 0.4;
 
@@ -61,9 +67,26 @@ function countPeople(photo: Photo, series: Photo[]): number {
   return median(series.map((frame) => countSubjects(frame) || countBodies(frame)));
 }
 
+/** An animal that the detector does not take for a person, so that a missed face is never called a pet. */
+function hasAnimal({ scene: { objects } }: Photo): boolean {
+  const isLikelyPerson = (animal: DetectedObject) =>
+    objects.some(
+      ({ kind, box, confidence }) =>
+        kind === 'person' &&
+        confidence > RIVAL_CONFIDENCE_RATIO * animal.confidence &&
+        overlap(box, animal.box) > SAME_OBJECT_OVERLAP,
+    );
+  const isAnimal = ({ kind, confidence }: DetectedObject) =>
+    kind === 'cat' ||
+    kind === 'dog' ||
+    (ANIMAL_KINDS.includes(kind) && confidence >= MIN_RARE_ANIMAL_CONFIDENCE);
+  return objects.some((detection) => isAnimal(detection) && !isLikelyPerson(detection));
+}
+
 function classifyPhoto(photo: Photo, series: Photo[], set: Photo[]): ContentType {
   if (hasPeopleAsSubject(photo, series)) return countPeople(photo, series) > 1 ? 'group' : 'single';
-  const bestType = maxBy(TYPES_WITHOUT_PEOPLE, (type) => {
+  const candidates = TYPES_WITHOUT_PEOPLE.filter((type) => type !== 'pet' || series.some(hasAnimal));
+  const bestType = maxBy(candidates, (type) => {
     const getScore = ({ scene }: Photo) => scene.contentScores[type];
     return mean(series.map(getScore)) + SET_WEIGHT * mean(set.map(getScore));
   });

@@ -1,12 +1,7 @@
 import { CholeskyDecomposition, Matrix } from 'ml-matrix';
 
 import { dot, mean, sigmoid } from '../../server/numbers';
-
-/** Predicts `bias + dot(weights, features)` from raw, unstandardised features. */
-export interface LinearModel {
-  bias: number;
-  weights: number[];
-}
+import { predictLinear, type LinearModel } from '../../server/vision/scene/linearModel';
 
 export interface Example {
   features: ArrayLike<number>;
@@ -57,9 +52,6 @@ function solveLeastSquares(columns: Float64Array[], targets: number[], weights: 
   const moments = Matrix.columnVector(weightedColumns.map((column) => dot(column, targetColumn)));
   return new CholeskyDecomposition(gram).solve(moments).to1DArray();
 }
-
-export const predictLinear = ({ bias, weights }: LinearModel, features: ArrayLike<number>): number =>
-  bias + dot(weights, features);
 
 export function fitRidgeRegression(examples: Example[], penalty: Penalty): LinearModel {
   const { columns, createModel } = standardiseFeatures(examples);

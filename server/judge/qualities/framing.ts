@@ -5,6 +5,8 @@ import { showsPeople, type Check } from '../shot';
 
 const MAX_SIDEWAYS_POINTS = 30;
 const MAX_LOW_SUBJECT_POINTS = 12;
+/** In ranked portraits, raters put a head near an edge or a corner among the last. */
+const PORTRAIT_FACTOR = 1.7;
 /** Offsets from the centre, in photo widths: just inside a rule-of-thirds line, and against the edge. */
 const BALANCED_OFFSET = 0.12;
 const EDGE_OFFSET = 0.42;
@@ -19,7 +21,9 @@ export const checkBalance: Check = (shot, set) => {
   const points =
     MAX_SIDEWAYS_POINTS * ramp(Math.abs(x / shot.width - 0.5), BALANCED_OFFSET, EDGE_OFFSET) +
     MAX_LOW_SUBJECT_POINTS * ramp(y / shot.height, BALANCED_HEIGHT, LOW_HEIGHT);
-  return [{ cause: 'off_balance', points }];
+  return [
+    { cause: 'off_balance', points: shot.contentType === 'single' ? PORTRAIT_FACTOR * points : points },
+  ];
 };
 
 const MAX_SMALL_SUBJECT_POINTS = 20;

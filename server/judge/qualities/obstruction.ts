@@ -3,7 +3,7 @@ import { getGridSide, type SquareGrid } from '../../vision/scene/squareGrid';
 import { alignPhotos } from '../scene/alignment';
 import { computeLogGain } from '../scene/relativeExposure';
 import { findConnectedRegions, isBorderCell, listCellPairs, type CellPair } from '../scene/gridRegions';
-import { listSceneFrames } from '../scene/sameScene';
+import { isSameViewpoint } from '../scene/sameScene';
 import { warpGrid } from '../scene/transform';
 import { showsPeople, type Check, type Shot } from '../shot';
 
@@ -15,9 +15,11 @@ const SEVERE_AREA_FRACTION = 0.3;
 /** A smaller region that touches no edge is more often a bird or a boat than an obstruction. */
 const MIN_DETACHED_AREA_FRACTION = 0.06;
 /** The distance between square roots of RGB levels at which a cell has changed. Moving leaves stay below it. */
-const CHANGED_DISTANCE = 1.3;
+const CHANGED_DISTANCE = 1.1;
 /** A region with every channel above this is sky, foam or glare. */
 const MAX_REGION_LEVEL = 170;
+/** A region that spans more of the upper half's width than this is the sky. */
+const MAX_UPPER_WIDTH_FRACTION = 0.7;
 /** With more of the photo changed, or a larger log brightness ratio, the frames are not comparable. */
 const MAX_CHANGED_FRACTION = 0.45;
 const MAX_LOG_GAIN = 0.25;
@@ -42,6 +44,8 @@ function isObstruction(region: number[], grids: SquareGrid[], otherGrids: Square
   if (region.length < minFraction * side ** 2) return false;
   if (median(region.map((cell) => Math.min(...grids.map((grid) => grid[cell])))) > MAX_REGION_LEVEL)
     return false;
+  const upperColumns = new Set(region.filter((cell) => cell < side ** 2 / 2).map((cell) => cell % side));
+  if (upperColumns.size > MAX_UPPER_WIDTH_FRACTION * side) return false;
   const { boundary, interior } = listCellPairs(region, side);
   const overlapBoundary = boundary.filter(([, outerCell]) => !Number.isNaN(otherGrids[0][outerCell]));
   const outlineContrast = mean(computeContrasts(grids, overlapBoundary));
@@ -77,9 +81,8 @@ function computeObstructedFraction(shot: Shot, other: Shot): number {
 /** A finger, post or passer-by that hides part of the view. It is detected only against another frame. */
 export const checkObstruction: Check = (shot, set) => {
   if (showsPeople(shot)) return [];
-  const fraction = Math.max(
-    ...listSceneFrames(shot, set).map((frame) => computeObstructedFraction(shot, frame)),
-  );
+  const references = set.filter((frame) => frame !== shot && isSameViewpoint(shot, frame));
+  const fraction = Math.max(0, ...references.map((frame) => computeObstructedFraction(shot, frame)));
   if (fraction === 0) return [];
   const severity = ramp(fraction, MIN_AREA_FRACTION, SEVERE_AREA_FRACTION);
   return [{ cause: 'obstructed', points: MIN_POINTS + (MAX_POINTS - MIN_POINTS) * severity }];

@@ -1,9 +1,9 @@
 import { ramp, sum } from '../../numbers';
-import { compareDetail } from '../scene/detail';
 import { listSceneFrames } from '../scene/sameScene';
 import { combineSeverities } from '../scene/severity';
-import { computeFocusWeights, computeLogBlur } from '../scene/subjectFocus';
-import type { Check } from '../shot';
+import { computeBlurDifference, computeFocusWeights, computeLogBlur } from '../scene/subjectFocus';
+import { showsPeople, type Check } from '../shot';
+import { computeAddedNoise } from './noise';
 
 const MAX_POINTS = 78;
 /** From this severity the photo is reported as blurred instead of soft. */
@@ -14,6 +14,8 @@ const BLURRED_LOG_BLUR = 1.2;
 /** Differences in log blur radius: between equal frames of a burst, and from a clearly shaken frame. */
 const NOISE_DIFFERENCE = 0.03;
 const BLURRED_DIFFERENCE = 1.1;
+/** People move between frames, so their tiles compare less precisely. The face checks rank slight softness. */
+const PEOPLE_NOISE_DIFFERENCE = 0.25;
 /** White levels between which JPEG quantisation stops erasing detail. Darker photos only appear blurred. */
 const UNMEASURABLE_WHITE_LEVEL = 30;
 const MEASURABLE_WHITE_LEVEL = 130;
@@ -21,10 +23,17 @@ const MEASURABLE_WHITE_LEVEL = 130;
 /** Blur on the subject, both in absolute terms and relative to the sharpest frame of the same scene. */
 export const checkSharpness: Check = (shot, set) => {
   const weights = computeFocusWeights(shot, set);
-  const differences = listSceneFrames(shot, set).map((frame) => compareDetail(shot, frame, weights).blur);
+  // Noise resembles sharpness, so a noisier frame is no reference.
+  const differences = listSceneFrames(shot, set)
+    .filter((frame) => computeAddedNoise(frame, shot) === 0)
+    .map((frame) => computeBlurDifference(shot, frame, weights));
   const severity = combineSeverities(
     ramp(computeLogBlur(shot, weights), SHARP_LOG_BLUR, BLURRED_LOG_BLUR),
-    ramp(Math.max(...differences), NOISE_DIFFERENCE, BLURRED_DIFFERENCE),
+    ramp(
+      Math.max(...differences),
+      showsPeople(shot) ? PEOPLE_NOISE_DIFFERENCE : NOISE_DIFFERENCE,
+      BLURRED_DIFFERENCE,
+    ),
   );
   const confidence =
     Math.min(1, sum(weights)) *

@@ -8,11 +8,11 @@ import type { Check, Shot } from '../shot';
 const MAX_LANDSCAPE_POINTS = 45;
 const MAX_OTHER_POINTS = 15;
 /** In degrees: most handheld photos are level to within the first. */
-const UNNOTICEABLE_ROLL = 1.5;
+const UNNOTICEABLE_ROLL = 1.2;
 const SEVERE_ROLL = 8;
-/** Between these scores, the fraction of tilted copies that are told from their originals rises from 85% to 96%. */
-const WEAK_EVIDENCE = 0.1;
-const STRONG_EVIDENCE = 0.6;
+/** Between these scores, the accuracy in telling a tilted copy from its original rises from 89% to 96%. */
+const WEAK_EVIDENCE = 0.2;
+const STRONG_EVIDENCE = 0.8;
 /** A photo with no other frame needs this much evidence, which a sloping hill or road seldom gives. */
 const MIN_ABSOLUTE_EVIDENCE = 1.5;
 const STRONG_ABSOLUTE_EVIDENCE = 3;

@@ -10,6 +10,7 @@ import {
   normaliseSize,
   warpGrid,
   type Mapping,
+  type Transform,
 } from './transform';
 
 export interface Alignment extends Mapping {
@@ -23,17 +24,10 @@ export interface Alignment extends Mapping {
 const ENERGY_FLOOR = 0.002;
 /** In coarse cells: a quarter of the photo. */
 const SEARCH_RADIUS = 4;
-/** The fingerprint level of each refinement step. These recover a 10° rotation with a 20% zoom. */
-const REFINEMENT_LEVELS = [
-  'coarse',
-  'coarse',
-  'coarse',
-  'coarse',
-  'coarse',
-  'medium',
-  'medium',
-  'medium',
-] as const;
+/** Refinement steps per fingerprint level. These recover an 8° rotation with a 17% zoom. */
+const STEP_COUNTS = { coarse: 5, medium: 3 };
+/** Frames whose fine fingerprints correlate this well unaligned are already within reach of the medium level. */
+const PREALIGNED_CORRELATION = 0.35;
 /** Keeps the normal equations solvable, and the step small, along directions without texture. */
 const DAMPING = 1;
 
@@ -99,15 +93,32 @@ function refineMapping(grid: SquareGrid, otherGrid: SquareGrid, mapping: Mapping
   return { ...mapping, transform: composeTransforms(mapping.transform, step) };
 }
 
-function computeAlignment(photo: Measurements, other: Measurements) {
+function refineAtLevel(
+  photo: Measurements,
+  other: Measurements,
+  level: 'coarse' | 'medium',
+  transform: Transform,
+) {
+  let mapping: Mapping = { transform, size: photo, otherSize: other };
+  for (let step = 0; step < STEP_COUNTS[level]; step++) {
+    mapping = refineMapping(photo.scene.fingerprint[level], other.scene.fingerprint[level], mapping);
+  }
+  return mapping;
+}
+
+function estimateCoarseTransform(photo: Measurements, other: Measurements): Transform {
   const [fingerprint, otherFingerprint] = [photo.scene.fingerprint, other.scene.fingerprint];
+  if (correlateGrids(fingerprint.fine, otherFingerprint.fine) >= PREALIGNED_CORRELATION)
+    return IDENTITY_TRANSFORM;
   const frame = normaliseSize(photo);
   const { x, y } = searchTranslation(fingerprint.coarse, otherFingerprint.coarse);
-  const transform = { ...IDENTITY_TRANSFORM, x: x * frame.width, y: y * frame.height };
-  let mapping: Mapping = { transform, size: photo, otherSize: other };
-  for (const level of REFINEMENT_LEVELS) {
-    mapping = refineMapping(fingerprint[level], otherFingerprint[level], mapping);
-  }
+  const translation = { ...IDENTITY_TRANSFORM, x: x * frame.width, y: y * frame.height };
+  return refineAtLevel(photo, other, 'coarse', translation).transform;
+}
+
+function computeAlignment(photo: Measurements, other: Measurements) {
+  const [fingerprint, otherFingerprint] = [photo.scene.fingerprint, other.scene.fingerprint];
+  const mapping = refineAtLevel(photo, other, 'medium', estimateCoarseTransform(photo, other));
   return {
     transform: mapping.transform,
     correlation: correlateGrids(fingerprint.medium, warpGrid(otherFingerprint.medium, mapping)),

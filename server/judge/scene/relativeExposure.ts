@@ -20,9 +20,9 @@ export function computeLogGain(photo: Measurements, other: Measurements, channel
 }
 
 /** Ordinary photos have a black level below this fraction of their white level. */
-const MAX_BLACK_RATIO = 0.2;
-/** Set so that the middle frame of a bracket has the least error, and a photo less than its degraded copies. */
-const ERROR_WEIGHTS = { headroom: 0.8, shadows: 2.8, clipping: 1.8, liftedBlacks: 8 };
+const MAX_BLACK_RATIO = 0.28;
+/** With these, about 95% of well-rated photos have less error than their darkened and brightened copies. */
+const ERROR_WEIGHTS = { headroom: 0.8, shadows: 1.5, crushedShadows: 2, clipping: 1.6, liftedBlacks: 12 };
 
 /** Comparable only between frames of one scene, because dark or white subjects raise it too. */
 export function computeExposureError({ scene: { exposure } }: Measurements): number {
@@ -31,6 +31,7 @@ export function computeExposureError({ scene: { exposure } }: Measurements): num
   return (
     ERROR_WEIGHTS.headroom * Math.log(255 / whiteLevel) +
     ERROR_WEIGHTS.shadows * exposure.shadowDepth +
+    ERROR_WEIGHTS.crushedShadows * exposure.crushedDepth +
     ERROR_WEIGHTS.clipping * (exposure.clippedFraction + exposure.channelClippedFraction) +
     ERROR_WEIGHTS.liftedBlacks * Math.max(0, blackRatio - MAX_BLACK_RATIO)
   );

@@ -8,7 +8,7 @@ import { mapBox } from './transform';
 
 /** The detector often mistakes a fluffy pet for a teddy bear. */
 // prettier-ignore
-const ANIMAL_KINDS: ObjectKind[] = [
+export const ANIMAL_KINDS: ObjectKind[] = [
   'cat', 'dog', 'bird', 'horse', 'sheep', 'cow', 'elephant', 'bear', 'zebra', 'giraffe', 'teddy bear',
 ];
 /** Detections that surround or carry an object and are not its subject. */

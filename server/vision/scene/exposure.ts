@@ -17,12 +17,16 @@ export interface Exposure {
   channelClippedFraction: number;
   /** The mean depth of the pixels below mid-grey: 0 with no shadows, 1 for a black photo. */
   shadowDepth: number;
+  /** The same below `CRUSHED_LEVEL`. */
+  crushedDepth: number;
 }
 
 /** JPEG ringing leaves a clipped area above this fraction of its true level. */
 const CLIPPING_RATIO = 0.96;
 /** An 18% grey in sRGB. */
 const MID_GREY = 118;
+/** A phone's screen shows little detail below this. */
+const CRUSHED_LEVEL = 40;
 
 function findPercentile(histogram: Uint32Array, pixelCount: number, percentile: number): number {
   let level = 0;
@@ -59,6 +63,7 @@ export function measureExposure({ rgb }: Pixels): Exposure {
     clippedFraction: computeMean(countClipped),
     channelClippedFraction: computeMean(countClipped, maxChannelHistogram),
     shadowDepth: computeMean((luma) => ramp(luma, MID_GREY, 0)),
+    crushedDepth: computeMean((luma) => ramp(luma, CRUSHED_LEVEL, 0)),
   };
 }
 

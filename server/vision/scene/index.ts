@@ -1,11 +1,11 @@
 import type { Image } from '../image';
 import { measureColour, type Colour } from './colour';
+import { measureDetailEnergy, type DetailEnergy } from './detailEnergy';
 import { measureWhiteSky, type Exposure } from './exposure';
 import { measureFeatures } from './features';
 import { computeFingerprint, type Fingerprint } from './fingerprint';
 import { computeFocusFeatures } from './focus';
 import { predictLinear } from './linearModel';
-import { measureNoise } from './noise';
 import type { DetectedObject } from './objects';
 import { computeOrientationHistogram } from './orientation';
 import { downsampleGrid, type SquareGrid } from './squareGrid';
@@ -28,8 +28,7 @@ export interface SceneMeasurements {
   colour: Colour;
   /** Per tile: the natural logarithm of the blur radius in pixels, and the 0–1 confidence in it. */
   focus: Record<'logBlurRadii' | 'confidences', SquareGrid>;
-  /** The standard deviation of luma noise, in levels. */
-  noiseLevel: number;
+  detailEnergy: DetailEnergy;
   /** The predicted mean opinion score for technical quality: about 25 is poor and 75 is good. */
   opinionScore: number;
   fingerprint: Fingerprint;
@@ -55,7 +54,7 @@ export async function measureScene(image: Image): Promise<SceneMeasurements> {
     whiteSkyFraction: measureWhiteSky(thumbnail, exposure.whiteLevel),
     colour: measureColour(samples),
     focus: { logBlurRadii, confidences },
-    noiseLevel: measureNoise(tiles),
+    detailEnergy: measureDetailEnergy(tiles),
     opinionScore: predictLinear(qualityModel, [...pixelFeatures, ...textureFeatures]),
     fingerprint: computeFingerprint(thumbnail.luma),
     colourGrids: [thumbnail.red, thumbnail.green, thumbnail.blue].map(downsampleGrid),
