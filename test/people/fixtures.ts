@@ -38,6 +38,18 @@ function createAppearance(identity: number, clothingLevel: number): Appearance {
   };
 }
 
+interface FaceOptions extends Pick<Face, 'eyes' | 'sharpness' | 'confidence' | 'presenceLogit'> {
+  identity: number;
+  /** The centre of the face box, in pixels. */
+  x: number;
+  y: number;
+  width: number;
+  yaw: number;
+  smile: number;
+  /** The grey level of the clothing, 0–1. */
+  clothingLevel: number;
+}
+
 /** A sharp, well-lit face that looks at the camera, with the fields that the people rules read. */
 export function createFace({
   identity = 0,
@@ -49,16 +61,13 @@ export function createFace({
   smile = 0,
   sharpness = 0.9,
   confidence = 0.9,
+  presenceLogit = 30,
   clothingLevel = (0.3 * identity) % 1,
-}: Partial<
-  Record<
-    'identity' | 'x' | 'y' | 'width' | 'yaw' | 'smile' | 'sharpness' | 'confidence' | 'clothingLevel',
-    number
-  > & { eyes: Eyes }
-> = {}): Face {
+}: Partial<FaceOptions> = {}): Face {
   return {
     box: boxAround({ x, y }, width),
     confidence,
+    presenceLogit,
     points: {
       eyes: [
         { x: x - width / 5, y },

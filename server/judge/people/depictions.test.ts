@@ -63,5 +63,9 @@ test('a face under green light is a person', () => {
 });
 
 test('a weak detection in a single frame is not a person', () => {
-  assert.equal(isRealBesideSubject(createSecondFace({ confidence: 0.45 }), []), false);
+  assert.equal(isRealBesideSubject(createSecondFace({ confidence: 0.45, presenceLogit: 5 }), []), false);
+});
+
+test('a weak detection that the mesh confirms is a person', () => {
+  assert.equal(isRealBesideSubject(createSecondFace({ confidence: 0.45, presenceLogit: 25 }), []), true);
 });

@@ -7,12 +7,13 @@ import type { HintedPhoto, Observation, Track } from './types';
 const DISPLAY_KINDS: ObjectKind[] = ['tv', 'laptop', 'book', 'cell phone'];
 /** A person in front of a display extends beyond it; one shown on it has at least this fraction inside. */
 const MIN_FRACTION_IN_DISPLAY = 0.9;
-/** Fists, ears and foliage that pass the mesh score below this with the detector. A photo's largest face needs less. */
-const MIN_CONFIDENCE = { largestFace: 0.5, otherFace: 0.57 };
+/** Fists, ears and foliage that pass as faces score below both: with the detector, and with the mesh. */
+const MIN_CONFIDENCE = 0.57;
+const MIN_PRESENCE_LOGIT = 12;
 /** Skin in white light has a `skinRedness` above this. Stone and monochrome prints are within a third of it of 0. */
 const MIN_SKIN_REDNESS = 0.18;
-/** Below this `scene.colour.variety` the photo is monochrome, and colour says nothing about a face. */
-const MIN_COLOUR_VARIETY = 0.1;
+/** Below this `scene.colour.variety` the photo is monochrome or sepia, and colour says nothing about a face. */
+const MIN_COLOUR_VARIETY = 0.15;
 /** Skin that blue light has turned grey is still redder than the rest of the photo by this much. */
 const MIN_RELATIVE_REDNESS = 0.015;
 /** Skin with highlights above this luma has clipped in the red channel, and looks grey. */
@@ -96,8 +97,8 @@ function isOnWall({ face, photo }: Observation): boolean {
 const isDepiction = (observation: Observation) =>
   isOnDisplay(observation) || lacksSkinColour(observation) || isOnWall(observation);
 
-const isConfident = ({ face, photo }: Observation) =>
-  face.confidence >= (face === photo.faces[0] ? MIN_CONFIDENCE.largestFace : MIN_CONFIDENCE.otherFace);
+const isConfident = ({ face }: Observation) =>
+  face.confidence >= MIN_CONFIDENCE || face.presenceLogit >= MIN_PRESENCE_LOGIT;
 
 /** False for a false detection, and for a poster, a screen or a statue in most of the track's frames. */
 export function isRealPerson(track: Track): boolean {

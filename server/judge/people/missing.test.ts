@@ -45,3 +45,7 @@ test('an unrecognisable face where the missing subject stood is not a bystander'
   const [{ bystanders, missing }] = identifyPeople(photos);
   assert.deepEqual({ bystanders, missing }, { bystanders: [], missing: [3] });
 });
+
+test('a doubtful face is not missing from the frame that lacks it', () => {
+  assert.deepEqual(listMissing([createPhoto([createFace({ presenceLogit: 5 })]), createPhoto([])]), [[], []]);
+});

@@ -2,6 +2,11 @@ import { isInPhoto, listOtherFrames } from './frames';
 import { computePositionAgreement } from './similarity';
 import type { HintedPhoto, Observation, Track } from './types';
 
+/** Clear faces score above this with the mesh. A shape that only resembles a face in one frame does not. */
+const MIN_PRESENCE_LOGIT = 14;
+
+const hasClearFace = (track: Track) => track.some(({ face }) => face.presenceLogit >= MIN_PRESENCE_LOGIT);
+
 /** The subjects who are in at least half the frames of `photo`'s scene and group, and not in `photo`. */
 export function findMissingTracks(
   photo: HintedPhoto,
@@ -22,6 +27,7 @@ export function findMissingTracks(
   );
 
   return subjectTracks
+    .filter(hasClearFace)
     .filter((track) => !presentTracks.includes(track) && countFrames(track) >= (frames.length + 1) / 2)
     .sort((a, b) => countFrames(b) - countFrames(a))
     .slice(0, maxMissingCount);

@@ -1,23 +1,27 @@
 import { boxAround, type Point } from '../../geometry';
-import { quantile } from '../../numbers';
 import type { Image } from '../image';
 import { measureAppearance } from './appearance';
 import { measureEyes } from './eyes';
 import type { Face } from './face';
-import { faceCentre, type Head } from './head';
+import { faceCentre } from './head';
 import { eyeCentre } from './landmarks';
-import { lumaOf, skinPatches } from './patches';
+import type { LocatedFace } from './locate';
+import { skinPatches } from './patches';
 import { measurePortrait } from './portrait';
 
 const dropDepth = ({ x, y }: Point): Point => ({ x, y });
 
 /** Takes every measurement of one located face. */
-export async function describeFace(image: Image, head: Head, confidence: number): Promise<Face> {
+export async function describeFace(
+  image: Image,
+  { head, confidence, presenceLogit }: LocatedFace,
+): Promise<Face> {
   const { midline, sides } = head.seen;
   const skinPixels = skinPatches(image, head).flat();
   return {
     box: boxAround(faceCentre(head), 2.5 * head.span),
     confidence,
+    presenceLogit,
     points: {
       forehead: dropDepth(midline.forehead),
       eyes: [dropDepth(eyeCentre(sides[0])), dropDepth(eyeCentre(sides[1]))],

@@ -27,6 +27,8 @@ export interface Face extends PortraitMeasurements {
   box: Box;
   /** The detector's score, from 0.4. Clear faces score above 0.7. */
   confidence: number;
+  /** The mesh's log odds that this is a face. Clear faces score above 20. */
+  presenceLogit: number;
   points: Record<'forehead' | 'nose' | 'mouth' | 'chin', Point> & { eyes: [Point, Point] };
   head: HeadPose;
   eyes: Eyes;

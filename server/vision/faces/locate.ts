@@ -34,9 +34,10 @@ const ANIMAL_KINDS: ObjectKind[] = ['cat', 'dog', 'bear', 'teddy bear'];
 /** The object detector gives close-ups of people an animal class with up to this confidence. */
 const MIN_ANIMAL_CONFIDENCE = 0.45;
 
-interface LocatedFace {
+export interface LocatedFace {
   head: Head;
   confidence: number;
+  presenceLogit: number;
 }
 
 function computePriorLogit({ box, confidence }: Sighting, objects: DetectedObject[]): number {
@@ -96,7 +97,11 @@ export async function locateFaces(image: Image, objects: DetectedObject[]): Prom
     const priorLogit = computePriorLogit(detection, objects);
     const mesh = await fitDetection(image, detection, priorLogit, confidentCount <= MAX_FULLY_REFINED_COUNT);
     if (mesh.presence + priorLogit > 0) {
-      faces.push({ head: locateHead(mesh.landmarks), confidence: detection.confidence });
+      faces.push({
+        head: locateHead(mesh.landmarks),
+        confidence: detection.confidence,
+        presenceLogit: mesh.presence,
+      });
     }
   }
   return faces;

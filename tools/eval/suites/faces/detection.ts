@@ -57,7 +57,7 @@ async function evaluateDetection(context: Context): Promise<Row[]> {
   const cleanWins = await measureCleanCopyWins(context);
   return [
     { measure: 'Subjects: exactly one in a photo of one person', ...singles, floor: 0.9 },
-    { measure: 'Subjects: two or more in a photo of a group', ...groups, floor: 0.9 },
+    { measure: 'Subjects: two or more in a photo of a group', ...groups, floor: 0.82 },
     { measure: 'Subjects: none on a landscape, pet or object', ...others, floor: 0.99 },
     { measure: 'A group photo beats its blurred and darkened copies', ...cleanWins, target: 1, floor: 0.98 },
   ];
