@@ -15,7 +15,8 @@ const require = createRequire(import.meta.url);
 const { lanNetwork }: typeof import('lan-network') = require('lan-network');
 
 const { phone: isPhone } = parseArgs({ options: { phone: { type: 'boolean' } } }).values;
-const { PORT = '8787', APP_PORT = '8081' } = process.env;
+const PORT = process.env.PORT ?? '8787';
+const APP_PORT = process.env.APP_PORT ?? '8081';
 
 const host = isPhone ? (process.env.LAN_HOST ?? (await lanNetwork()).address) : '127.0.0.1';
 const serverUrl = `http://${host}:${PORT}`;

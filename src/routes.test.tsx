@@ -65,6 +65,9 @@ test('Share winner passes the original of the winner to the share sheet', async 
   const sharedNames = [];
   shareAsync.mockImplementation(async (uri) => sharedNames.push(JSON.parse(new File(uri).textSync()).name));
   await startComparison();
+  await screen.findByText(english.results.shareWinner, {}, QUERY_OPTIONS);
+  // On Android, sharing schedules a deletion five minutes later, which would keep Jest from exiting.
+  jest.useFakeTimers();
 
   await pressButton(english.results.shareWinner);
 
