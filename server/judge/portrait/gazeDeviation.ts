@@ -6,7 +6,7 @@ import type { Shot } from '../shot';
 import { scaleLandmarkNoise, smoothMeasurement } from './frames';
 
 // All angles are in degrees.
-/** More than twice the largest deviation among the London set's front views. */
+/** About twice the largest gaze angle among the London set's front views. */
 export const LOOKING_AWAY_DEVIATION = 11;
 /** How far eye shape or the camera's position can shift the measured gaze of someone who makes eye contact. */
 const MAX_GAZE_BIAS = 4;

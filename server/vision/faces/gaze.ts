@@ -17,7 +17,7 @@ export interface Gaze {
 const EYEBALL_RADIUS = 0.19;
 /**
  * The eye corners lie in front of the eyeball's centre, so under eye contact the iris shifts against a head
- * rotation. These fractions of the head angle cancel that shift on the front views of the London set.
+ * rotation. These fractions of the head angle about cancel that shift on the London set's front views.
  */
 const HEAD_YAW_WEIGHT = 0.6;
 const HEAD_PITCH_WEIGHT = 0.15;

@@ -25,7 +25,7 @@ export interface FaceLight {
 
 /** The luma of white over that of a sclera, which the brow and the eyelids shade under overhead light. */
 const SCLERA_GAIN = 1.75;
-/** The luma of white over the highlights of the darkest skin in the London set, downscaled to a small face. */
+/** The assumed luma of white over dark skin's highlights. With it, no downscaled London portrait is flagged. */
 const DARK_SKIN_GAIN = 1.5;
 /** Every studio portrait of the London set is above the first. Below the second, facial features are hard to see. */
 const WELL_LIT_ILLUMINATION = 150;

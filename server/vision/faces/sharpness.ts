@@ -18,7 +18,7 @@ const FINE_STEP = 2;
 const COARSE_STEP = 6;
 /** Above this eye span in pixels the steps grow with its square root, since a pixel of blur shows less. */
 const REFERENCE_SPAN = 30;
-/** The median slope of the London set's studio portraits, and of their copies with a Gaussian blur of 2 px. */
+/** The median slope of the London set's studio portraits, and with a 2 px Gaussian blur at `REFERENCE_SPAN`. */
 const SHARP_SLOPE = 0.35;
 const BLURRED_SLOPE = 1.25;
 
