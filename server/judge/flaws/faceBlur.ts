@@ -1,6 +1,6 @@
 import { ramp } from '../../numbers';
-import type { Face } from '../../vision/faces';
-import { smoothMeasurement } from '../portrait/frames';
+import type { Subject } from '../people';
+import { getMaxFaceWidth, smoothMeasurement } from '../portrait/frames';
 import { createSubjectCheck } from '../portrait/subjectCheck';
 import { isFaceMeasurable } from '../portrait/visibility';
 
@@ -13,14 +13,15 @@ export const SHARPNESS_NOISE = 0.06;
 const BASE_POINTS = 3;
 const SEVERITY_POINTS = 30;
 
-function computeBlurThreshold({ box }: Face): number {
-  const sizeFraction = ramp(box.width, SMALL_FACE.width, LARGE_FACE.width);
+/** One threshold for all of the subject's frames, so that equally sharp frames get the same flag. */
+function computeBlurThreshold(subject: Subject): number {
+  const sizeFraction = ramp(getMaxFaceWidth(subject), SMALL_FACE.width, LARGE_FACE.width);
   return SMALL_FACE.threshold + sizeFraction * (LARGE_FACE.threshold - SMALL_FACE.threshold);
 }
 
 export const checkFaceBlur = createSubjectCheck('face_blur', (subject) => {
   const sharpness = smoothMeasurement(subject, (face) => face.sharpness, SHARPNESS_NOISE);
-  const threshold = computeBlurThreshold(subject.face);
+  const threshold = computeBlurThreshold(subject);
   if (sharpness >= threshold || !isFaceMeasurable(subject.face)) return 0;
   return BASE_POINTS + SEVERITY_POINTS * ramp(sharpness, threshold, 0) ** 2;
 });

@@ -5,6 +5,9 @@ import type { Subject } from '../people';
 /** In pixels. On a narrower face, landmark noise grows in inverse proportion to the width. */
 const FULL_PRECISION_FACE_WIDTH = 130;
 
+export const getMaxFaceWidth = ({ frames }: Subject): number =>
+  Math.max(...frames.map(({ box }) => box.width));
+
 /** Averages a measurement over the subject's frames that are within `noise`, so that noise ranks nothing. */
 export const smoothMeasurement = (
   { face, frames }: Subject,

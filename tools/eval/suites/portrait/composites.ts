@@ -39,9 +39,9 @@ const EDITS: Edit[] = [
 /** The face is about 280, 120 and 55 px wide. The count shares no factor with that of `EDITS`. */
 const PHOTO_WIDTHS = [768, 330, 150];
 const FLOORS = {
-  face_blur: { precision: 0, recall: 0 },
-  face_dark: { precision: 0, recall: 0 },
-  skin_tone: { precision: 0, recall: 0 },
+  face_blur: { precision: 0.93, recall: 0.88 },
+  face_dark: { precision: 0.92, recall: 0.8 },
+  skin_tone: { precision: 0.93, recall: 0.72 },
 };
 
 const attachFace = async ({ engine }: Context, { jpeg }: LabelledPhoto): Promise<FaceInPhoto> => ({
@@ -83,7 +83,11 @@ async function evaluateForcedSmiles(context: Context, photos: LabelledPhoto[]): 
       { jpeg: smiling.jpeg, caption: smiling.name, result: smilingResult, hasFlaw: false },
     );
   }
-  return flawRows(context, { flaw: 'forced_smile', source: 'London mouth composites' }, cases);
+  return flawRows(
+    context,
+    { flaw: 'forced_smile', source: 'London mouth composites', floors: { precision: 0.85, recall: 0.6 } },
+    cases,
+  );
 }
 
 export const COMPOSITES_SUITE: Suite = {

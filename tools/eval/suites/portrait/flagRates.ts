@@ -21,6 +21,7 @@ async function evaluateOrdinaryPhotos(context: Context): Promise<Row[]> {
   return RARE_FLAWS.map((flaw) => ({
     measure: `Ordinary photos of people flagged ${flaw}`,
     ...computeFlagRate(photos, [flaw]),
+    floor: 0.05,
   }));
 }
 
@@ -41,6 +42,7 @@ async function evaluateFairFaceGroups(context: Context): Promise<Row[]> {
     rows.push({
       measure: `FairFace flagged dark / tone / forced: ${group}`,
       ...computeFlagRate(photos, flaws),
+      floor: 0.25,
       detail: `${counts.join(' / ')} of ${photos.length}`,
     });
   }

@@ -9,12 +9,13 @@ import { computeFlagRate, judgeEachPhoto } from './judgedPhotos';
 /** `genkiLabels.json` is model-labelled, and lists the numbers of the files with and without each flaw. */
 type LabelledFlaw = keyof typeof LABELS;
 
-const FLOORS: Record<LabelledFlaw, { precision: number; recall: number }> = {
-  forced_smile: { precision: 0, recall: 0 },
-  looking_away: { precision: 0, recall: 0 },
-  face_blur: { precision: 0, recall: 0 },
-  face_dark: { precision: 0, recall: 0 },
-  skin_tone: { precision: 0, recall: 0 },
+const FLOORS: Record<LabelledFlaw, { precision: number; recall: number } | undefined> = {
+  // A single flag is too few to hold as a floor.
+  forced_smile: undefined,
+  looking_away: { precision: 0.87, recall: 0.54 },
+  face_blur: { precision: 0.85, recall: 0.45 },
+  face_dark: { precision: 0.8, recall: 0.15 },
+  skin_tone: { precision: 0.9, recall: 0.58 },
 };
 const SMILE_SAMPLE_SIZE = 170;
 
@@ -43,8 +44,12 @@ async function evaluateSmiles(context: Context, photos: LabelledPhoto[]): Promis
   );
   const smilingPhotos = await judgeEachPhoto(context, sample.filter(isSmiling));
   return [
-    { measure: 'Smile or no smile, as GENKI’s coders labelled it', ...shareOf(outcomes) },
-    { measure: 'GENKI smiles flagged forced_smile', ...computeFlagRate(smilingPhotos, ['forced_smile']) },
+    { measure: 'Smile or no smile, as GENKI’s coders labelled it', ...shareOf(outcomes), floor: 0.92 },
+    {
+      measure: 'GENKI smiles flagged forced_smile',
+      ...computeFlagRate(smilingPhotos, ['forced_smile']),
+      floor: 0.04,
+    },
   ];
 }
 

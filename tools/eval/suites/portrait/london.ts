@@ -50,7 +50,7 @@ export const LONDON_SUITE: Suite = {
     const groups = [...new Set(frontViews.map(({ label }) => label.ethnicity))].sort();
     const gazeRows = await flawRows(
       context,
-      { flaw: 'looking_away', source: 'London’s turned heads' },
+      { flaw: 'looking_away', source: 'London’s turned heads', floors: { precision: 0.96, recall: 0.94 } },
       photos.map((photo) => ({ ...photo, hasFlaw: photo.label.view !== 'front' })),
     );
     return [

@@ -71,6 +71,7 @@ export const RANKINGS_SUITE: Suite = {
         baseline: shareOf(pairs.map(({ better, worse }) => sharpnessByFile[better] > sharpnessByFile[worse]))
           .value,
         target: 0.82,
+        floor: 0.8,
       },
     ];
   },
