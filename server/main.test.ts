@@ -65,3 +65,9 @@ test('SIGTERM, even to every process, lets a request in progress finish', LINUX_
     [],
   );
 });
+
+test('a repeated stop signal does not abort the shutdown', LINUX_ONLY, async () => {
+  const { pid, stop } = await startServer();
+  process.kill(pid, 'SIGINT');
+  assert.equal(await stop(), 0);
+});

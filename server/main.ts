@@ -25,11 +25,23 @@ const [judges, enhancers] = await Promise.all([
 ]);
 const app = await createApp({ engine: { compare, judges, enhancers }, settings, log });
 
-closeWithGrace({ delay: REQUEST_TIMEOUT_MS, logger: log }, async ({ err, signal }) => {
-  if (err) log.fatal(err);
-  else log.info({ signal }, 'draining');
-  await app.close();
-  await Promise.all([judges.close(), enhancers.close()]);
-});
+const STOP_SIGNALS = ['SIGINT', 'SIGTERM'] as const;
+let isDraining = false;
+const shutdown = closeWithGrace(
+  { delay: REQUEST_TIMEOUT_MS, logger: log, skip: [...STOP_SIGNALS] },
+  async ({ err }) => {
+    isDraining = true;
+    if (err) log.fatal(err);
+    else log.info('draining');
+    await app.close();
+    await Promise.all([judges.close(), enhancers.close()]);
+  },
+);
+// One Ctrl-C is delivered by the terminal and again by each parent process. closeWithGrace would exit on the second.
+for (const signal of STOP_SIGNALS) {
+  process.on(signal, () => {
+    if (!isDraining) shutdown.close();
+  });
+}
 
 await app.listen({ port: settings.port, host: settings.host });
