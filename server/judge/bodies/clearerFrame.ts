@@ -1,7 +1,8 @@
-import { frameOf, type Box } from '../../geometry';
+import type { Box } from '../../geometry';
 import { clamp, dot, maxBy, mean, sum } from '../../numbers';
 import { getGridSide } from '../../vision/scene/squareGrid';
 import { alignPhotos } from '../scene/alignment';
+import { isSameFrame } from '../scene/sameScene';
 import { warpGrid } from '../scene/transform';
 import type { Check, Finding, Shot } from '../shot';
 
@@ -10,7 +11,7 @@ const MIN_CLARITY_GAIN = 0.1;
 /** A blurred or darkened copy correlates with its source above this, and a region whose content changed below it. */
 const MIN_CORRELATION = 0.75;
 
-/** 2 for sharp, well-lit faces, and 0 where no face was detected. */
+/** From 0 for blurred, dark faces to 2 for sharp, well-lit ones. */
 const computeClarity = ({ people }: Shot) =>
   mean(people.subjects.map(({ face }) => face.sharpness + 1 - face.light.underlit));
 
@@ -39,14 +40,18 @@ function correlateBox(frame: Shot, other: Shot, box: Box): number {
   return norm && dot(values, otherValues) / norm;
 }
 
+/** Compares faces where both frames have them, so that a defocused background does not count as blur. */
+const isClearer = (frame: Shot, other: Shot) =>
+  frame.people.subjects.length > 0 && other.people.subjects.length > 0
+    ? computeClarity(frame) - computeClarity(other) > MIN_CLARITY_GAIN
+    : frame.scene.opinionScore > other.scene.opinionScore;
+
 /** For a blurred or dark `shot`, the most similar frame that shows the same view more clearly. */
-export function findClearerFrame(shot: Shot, set: Shot[]): Shot | undefined {
-  const candidates = set
-    .filter((frame) => computeClarity(frame) - computeClarity(shot) > MIN_CLARITY_GAIN)
-    .map((frame) => ({ frame, correlation: correlateBox(frame, shot, frameOf(frame)) }))
-    .filter(({ correlation }) => correlation >= MIN_CORRELATION);
-  return maxBy(candidates, ({ correlation }) => correlation)?.frame;
-}
+export const findClearerFrame = (shot: Shot, set: Shot[]): Shot | undefined =>
+  maxBy(
+    set.filter((frame) => isClearer(frame, shot) && isSameFrame(frame, shot)),
+    (frame) => alignPhotos(frame, shot).fineCorrelation,
+  );
 
 /**
  * Blur and darkness hide a flaw from the models without removing it. Returns the findings of `clearerFrame`

@@ -48,6 +48,12 @@ test('a forearm that ends at the nose is a hand over the face without hand landm
   ]);
 });
 
+test('a hand behind the head is not a hand over the face', () => {
+  const [left, right] = POSES.relaxed;
+  const pose = [{ ...left, elbow: [1.9, 0.1], wrist: [0.5, -0.1] }, right];
+  assert.deepEqual(listCauses(checkHandOverFace, createShot({ poses: [pose] })), []);
+});
+
 test('a hand over the face in one frame of nine is reported', () => {
   const retakes = Array.from({ length: 8 }, () => createShot());
   assert.deepEqual(listCauses(checkHandOverFace, createShot({ poses: [POSES.handOverFace] }), retakes), [

@@ -21,6 +21,9 @@ const COVERED_FACE_CONFIDENCE: Range = [0.85, 0.75];
 const FINGER_TO_FEATURE: Range = [0.22, 0.12];
 /** Subtracted from that distance when the face detector's confidence also indicates a covered face. */
 const COVERED_FACE_MARGIN = 0.08;
+/** The pose model collapses a hidden arm into one point. Even a foreshortened forearm is longer than this. */
+const MIN_FOREARM_LENGTH = 0.4;
+/** A hand is about one face width long, and a palm within half of that covers the nose. */
 const WRIST_TO_PALM = 0.4;
 const PALM_TO_NOSE: Range = [0.5, 0.28];
 /** The hand model and the pose model locate the same wrist to within this. */
@@ -67,6 +70,7 @@ function detectPalmsOverFace({ sides, head, nose }: Skeleton): Detection[] {
   return (
     sides
       .filter(({ elbow, wrist }) => areVisible(elbow, wrist) && wrist.y < elbow.y)
+      .filter(({ elbow, wrist }) => distance(elbow, wrist) >= MIN_FOREARM_LENGTH * head.width)
       // With the elbow above the chin, the hand is behind the head.
       .filter(({ elbow }) => elbow.y > head.y + head.height)
       .map((arm) => {

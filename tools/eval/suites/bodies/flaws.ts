@@ -29,13 +29,11 @@ function listModelLabelledSamples(data: Data, flaw: keyof typeof labels.flaws): 
 }
 
 const listLimbSamples = (data: Data): FlawSample[] =>
-  data
-    .photos('limbs-coco')
-    .map(({ name, jpeg, label }) => ({
-      caption: name,
-      jpeg,
-      hasFlaw: label.model_labelled_framing.endsWith('_cut'),
-    }));
+  data.photos('limbs-coco').map(({ name, jpeg, label }) => ({
+    caption: name,
+    jpeg,
+    hasFlaw: label.model_labelled_framing.endsWith('_cut'),
+  }));
 
 const createListEvaluation = (flaw: keyof typeof labels.flaws, floors: Evaluation['floors']): Evaluation => ({
   flaw,
@@ -60,42 +58,42 @@ const createSuite = (name: string, evaluations: Evaluation[]): Suite => ({
 });
 
 export const POSE_SUITE = createSuite('pose-flaws', [
-  createListEvaluation('posture', { precision: 0, recall: 0 }),
-  createListEvaluation('awkward_hands', { precision: 0, recall: 0 }),
+  createListEvaluation('posture', { precision: 0.82, recall: 0.55 }),
+  createListEvaluation('awkward_hands', { precision: 0.9, recall: 0.58 }),
   {
     flaw: 'cropped_limbs',
     source: 'limbs-coco',
     loadSamples: listLimbSamples,
-    floors: { precision: 0, recall: 0 },
+    floors: { precision: 0.85, recall: 0.6 },
   },
   {
     flaw: 'cropped_limbs',
     source: 'crops',
     loadSamples: createCropSamples,
-    floors: { precision: 0, recall: 0 },
+    floors: { precision: 0.92, recall: 0.8 },
   },
 ]);
 
 export const BACKGROUND_SUITE = createSuite('background-flaws', [
-  createListEvaluation('cluttered_bg', { precision: 0, recall: 0 }),
+  createListEvaluation('cluttered_bg', { precision: 0.85, recall: 0.6 }),
   {
     flaw: 'cluttered_bg',
     source: 'composites',
     loadSamples: createClutterSamples,
-    floors: { precision: 0, recall: 0 },
+    floors: { precision: 0.9, recall: 0.6 },
   },
-  createListEvaluation('object_from_head', { precision: 0, recall: 0 }),
+  createListEvaluation('object_from_head', { precision: 0.5, recall: 0.2 }),
   {
     flaw: 'object_from_head',
     source: 'composites',
     loadSamples: createHeadObjectSamples,
-    floors: { precision: 0, recall: 0 },
+    floors: { precision: 0.9, recall: 0.62 },
   },
-  createListEvaluation('stranger', { precision: 0, recall: 0 }),
+  createListEvaluation('stranger', { precision: 0.8, recall: 0.6 }),
   {
     flaw: 'stranger',
     source: 'composites',
     loadSamples: createStrangerSamples,
-    floors: { precision: 0, recall: 0 },
+    floors: { precision: 0.9, recall: 0.7 },
   },
 ]);
