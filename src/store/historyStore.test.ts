@@ -4,13 +4,14 @@ import { act } from '@testing-library/react-native';
 import { useComparison } from '@/hooks/useComparison';
 import { phoneServices } from '@/services/phone';
 
-import { compare, launch, renderWithServices, until } from '../../test/phone/app';
+import { compare, launch, renderWithServices, runEnds, until } from '../../test/phone/app';
 import { device } from '../../test/phone/device';
 import { appFiles, writeToCache } from '../../test/phone/disk';
 import { usePhotoSource } from '../../test/phone/photoSource';
 import format1 from '../../test/stored/format-1.json';
 import { useEntitlementStore } from './entitlementStore';
 import { setMyPick } from './historyStore';
+import { cancelRun } from './runStore';
 import { changeSettings, useSettingsStore } from './settingsStore';
 import { useUsageStore } from './usageStore';
 
@@ -159,6 +160,32 @@ describe('a full disk', () => {
       }
     },
   );
+
+  test('does not accumulate the temporary files of unsaved results', async () => {
+    Object.assign(device, { access: 'none', writesLeft: 0 });
+    const app = await launch();
+    await compare(app);
+    const firstResultFiles = appFiles();
+
+    await compare(app);
+
+    expect(firstResultFiles).toHaveLength(4);
+    expect(appFiles().filter((path) => firstResultFiles.includes(path))).toEqual([]);
+  });
+
+  test('leaves the selection usable after a cancellation during the failed save', async () => {
+    device.access = 'none';
+    const keep = jest.fn(phoneServices.files.keep).mockImplementationOnce(async () => {
+      cancelRun();
+      throw new Error('ENOSPC');
+    });
+    const app = await launch({ files: { ...phoneServices.files, keep } });
+    await compare(app);
+
+    act(() => void app.current.retry());
+
+    expect(await runEnds(app)).toMatchObject({ status: 'done' });
+  });
 
   test('makes a deletion, a pick and a setting fail openly', async () => {
     storeRecords(1);

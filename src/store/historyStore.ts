@@ -1,6 +1,7 @@
 import { create } from 'zustand';
 
 import type { FinishedRun } from '@/services/comparison/run';
+import { discardAll } from '@/services/discardAll';
 import { capOriginals, removeOrphans } from '@/services/history/keptFiles';
 import {
   listRecords,
@@ -18,7 +19,7 @@ interface HistoryState {
   keys: RecordKey[];
   /** The records read so far, by id. Null marks one that is damaged. */
   records: Partial<Record<string, Comparison | null>>;
-  /** The latest result, if it could not be stored. Its temporary files last until the next launch. */
+  /** The latest result, if it could not be stored. Its temporary files last until the next run or launch. */
   unsaved: FinishedRun | null;
 }
 
@@ -96,6 +97,14 @@ export const saveComparison = (files: Files, { comparison, sources }: FinishedRu
       setState({ unsaved: { comparison, sources } });
     }
   });
+
+/** Clears `unsaved` and deletes its temporary files. */
+export function discardUnsavedComparison(files: Files): void {
+  const { unsaved } = getState();
+  if (!unsaved) return;
+  setState({ unsaved: null });
+  discardAll(files, Object.values(unsaved.sources));
+}
 
 /** Marks a photo of an open comparison as the user's own pick, or none with null. Rejects if not saved. */
 export const setMyPick = (comparisonId: string, myPickPhotoId: string | null): Promise<void> =>

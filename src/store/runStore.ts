@@ -13,6 +13,7 @@ import { readClock } from './clockStore';
 import { useEntitlementStore } from './entitlementStore';
 import {
   capKeptOriginals,
+  discardUnsavedComparison,
   pruneHistory,
   removeComparison,
   saveComparison,
@@ -45,21 +46,24 @@ function handOver(files: Files, thumbnails: string[]) {
   capKeptOriginals(files).catch(logFailure('Capping the copies of originals'));
 }
 
-async function finish(files: Files, finished: FinishedRun, signal: AbortSignal, isFree: boolean) {
+/** Saves and counts `finished`, or rolls the save back if `signal` was aborted during it. */
+async function finishRun(files: Files, finished: FinishedRun, signal: AbortSignal, isFree: boolean) {
   const { comparison, sources } = finished;
-  const thumbnails = comparison.photos.map(({ thumbPath }) => sources[thumbPath]);
+  const thumbnailUris = comparison.photos.map(({ thumbPath }) => sources[thumbPath]);
   await saveComparison(files, finished);
   if (signal.aborted) {
-    discardAll(files, thumbnails);
+    // A failed save set `unsaved`, whose sources include picker copies that the selection still uses.
+    useHistoryStore.setState({ unsaved: null });
+    discardAll(files, thumbnailUris);
     await removeComparison(files, comparison.id).catch(logFailure('Removing a cancelled comparison'));
     return;
   }
   if (isFree) countComparison().catch(logFailure('Saving the count of comparisons'));
   useRunStore.setState({ run: { status: 'done', comparisonId: comparison.id } });
-  handOver(files, thumbnails);
+  handOver(files, thumbnailUris);
 }
 
-/** Compares the selected photos, if the tier allows it. The store follows the run. */
+/** Starts comparing the selected photos if the tier's limits allow it. Progress goes to `useRunStore`. */
 export function startRun(services: DeviceServices, purpose: Purpose, language: string): StartOutcome {
   if (useRunStore.getState().run.status === 'pending') return 'already_running';
   changeSettings({ lastPurpose: purpose }).catch(logFailure('Saving the last purpose'));
@@ -71,17 +75,21 @@ export function startRun(services: DeviceServices, purpose: Purpose, language: s
   if (isFree && photos.length > FREE_MAX_PHOTOS) return 'too_many';
   if (isFree && countRemainingComparisons(useUsageStore.getState(), today) === 0) return 'quota_used';
 
+  // An unsaved result means that the disk is full, and this run needs the space.
+  discardUnsavedComparison(services.files);
+
   controller = new AbortController();
   const { signal } = controller;
-  const report = (run: Run) => {
+  const setRunState = (run: Run) => {
     if (!signal.aborted) useRunStore.setState({ run });
   };
-  const onProgress = (stage: Stage, photosDone: number) => report({ status: 'pending', stage, photosDone });
+  const onProgress = (stage: Stage, photosDone: number) =>
+    setRunState({ status: 'pending', stage, photosDone });
 
   runComparison(services, { photos, purpose, language, signal, onProgress })
-    .then((finished) => finish(services.files, finished, signal, isFree))
+    .then((finished) => finishRun(services.files, finished, signal, isFree))
     .catch((error: unknown) => {
-      if (!signal.aborted) report({ status: 'failed', ...failureOf(error) });
+      if (!signal.aborted) setRunState({ status: 'failed', ...failureOf(error) });
     });
   return 'started';
 }
