@@ -77,6 +77,7 @@ export function createShot({
     hash: String(shotCount++).padStart(4, '0'),
     contentType,
     people,
+    bodies: { skeletons: [] },
     scene: {
       objects: [],
       contentScores: { landscape: 1, pet: 0, object: 0 },

@@ -28,7 +28,7 @@ async function toPixelRegion(photo: Uint8Array, fractions: Region): Promise<Regi
 }
 
 /** `fractions` is the region to keep, in fractions of the photo's size. */
-export const createCroppedCopy = async (photo: Uint8Array, fractions: Region): Promise<Buffer> =>
+const createCroppedCopy = async (photo: Uint8Array, fractions: Region): Promise<Buffer> =>
   asCopy(sharp(photo).extract(await toPixelRegion(photo, fractions)));
 
 /** Two crops of equal size, `shiftFraction` of the photo apart, like consecutive handheld frames. */

@@ -33,6 +33,11 @@ const CASES = [
     { ...PET_SCENE, objects: [DOG, { ...DOG, kind: 'person' }] },
     'object',
   ],
+  [
+    'an object held in a hand',
+    { contentScores: OBJECT_SCORES, objects: [createDetection('person', [0, 0.3, 0.7, 0.7])] },
+    'object',
+  ],
   ['an animal', PET_SCENE, 'pet'],
 ];
 
@@ -50,6 +55,7 @@ test('a degraded copy without detections takes the type of its clearest copy', (
 test('an ambiguous photo follows the rest of the set', () => {
   const ambiguous = createShot({
     view: { seed: 1 },
+    objects: [DOG],
     contentScores: { landscape: 0, pet: 0.45, object: 0.55 },
   });
   assert.deepEqual(classifyContentTypes([createShot(PET_SCENE), ambiguous]), ['pet', 'pet']);

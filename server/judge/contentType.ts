@@ -18,12 +18,16 @@ const MIN_PROMINENCE = 0.5;
 const FACE_SIZE_RANGE = [0.02, 0.05] as const;
 /** The same two cases, as a person box's fraction of the photo. */
 const BODY_AREA_RANGE = [0.01, 0.09] as const;
-/** Two in three person detections are real at the first confidence, and nearly all at the second. */
-const BODY_CONFIDENCE_RANGE = [0.3, 0.55] as const;
+/** Towers and statues are detected as people at the first confidence, and seldom at the second. */
+const BODY_CONFIDENCE_RANGE = [0.4, 0.62] as const;
+/** Added to the confidence where the pose model also finds a body. */
+const SKELETON_CONFIDENCE_BONUS = 0.1;
 /** A person box this close to the top edge, in photo heights, has its head out of frame. */
 const HEADLESS_MARGIN = 0.015;
 /** A headless person smaller than this is incidental, such as a diner behind a plate. */
 const MIN_HEADLESS_AREA_FRACTION = 0.35;
+/** Above this object score, a person detection without a skeleton is a hand that holds the object. */
+const CLEAR_OBJECT_SCORE = 0.7;
 /** Weaker detections of animals other than cats and dogs are mostly rocks and clouds. */
 const MIN_RARE_ANIMAL_CONFIDENCE = 0.35;
 /** Two detections with this intersection over union and this confidence ratio are rival labels for one object. */
@@ -40,7 +44,12 @@ function computeFaceProminence(photo: Photo): number {
 function computeBodyProminence({ box, confidence }: DetectedObject, photo: Photo): number {
   const areaFraction = area(box) / area(photo);
   if (box.y < HEADLESS_MARGIN * photo.height && areaFraction < MIN_HEADLESS_AREA_FRACTION) return 0;
-  return ramp(areaFraction, ...BODY_AREA_RANGE) * ramp(confidence, ...BODY_CONFIDENCE_RANGE);
+  const hasSkeleton = photo.bodies.skeletons.length > 0;
+  if (!hasSkeleton && photo.scene.contentScores.object > CLEAR_OBJECT_SCORE) return 0;
+  return (
+    ramp(areaFraction, ...BODY_AREA_RANGE) *
+    ramp(hasSkeleton ? confidence + SKELETON_CONFIDENCE_BONUS : confidence, ...BODY_CONFIDENCE_RANGE)
+  );
 }
 
 const listBodyProminences = (photo: Photo) =>

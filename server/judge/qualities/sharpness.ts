@@ -8,14 +8,14 @@ import { computeAddedNoise } from './noise';
 const MAX_POINTS = 78;
 /** From this severity the photo is reported as blurred instead of soft. */
 const BLURRED_SEVERITY = 0.3;
-/** Log blur radii: nine in ten well-rated photos are below the first, and a 3 px Gaussian is near the second. */
+/** Log blur radii: the first is about 0.8 px, where softness starts to show, and the second 3.3 px. */
 const SHARP_LOG_BLUR = -0.25;
 const BLURRED_LOG_BLUR = 1.2;
 /** Differences in log blur radius: between equal frames of a burst, and from a clearly shaken frame. */
 const NOISE_DIFFERENCE = 0.03;
 const BLURRED_DIFFERENCE = 1.1;
-/** People move between frames, so their tiles compare less precisely. The face checks rank slight softness. */
-const PEOPLE_NOISE_DIFFERENCE = 0.25;
+/** Halves the severity of a slight difference in photos of people, where the face checks also charge for it. */
+const PEOPLE_EXPONENT = 1.4;
 /** White levels between which JPEG quantisation stops erasing detail. Darker photos only appear blurred. */
 const UNMEASURABLE_WHITE_LEVEL = 30;
 const MEASURABLE_WHITE_LEVEL = 130;
@@ -27,13 +27,10 @@ export const checkSharpness: Check = (shot, set) => {
   const differences = listSceneFrames(shot, set)
     .filter((frame) => computeAddedNoise(frame, shot) === 0)
     .map((frame) => computeBlurDifference(shot, frame, weights));
+  const relativeSeverity = ramp(Math.max(...differences), NOISE_DIFFERENCE, BLURRED_DIFFERENCE);
   const severity = combineSeverities(
     ramp(computeLogBlur(shot, weights), SHARP_LOG_BLUR, BLURRED_LOG_BLUR),
-    ramp(
-      Math.max(...differences),
-      showsPeople(shot) ? PEOPLE_NOISE_DIFFERENCE : NOISE_DIFFERENCE,
-      BLURRED_DIFFERENCE,
-    ),
+    showsPeople(shot) ? relativeSeverity ** PEOPLE_EXPONENT : relativeSeverity,
   );
   const confidence =
     Math.min(1, sum(weights)) *

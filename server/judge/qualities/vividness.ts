@@ -1,5 +1,5 @@
 import { mean, ramp } from '../../numbers';
-import { findBestExposedFrame } from '../scene/relativeExposure';
+import { computeLogGain, findBestExposedFrame } from '../scene/relativeExposure';
 import { showsPeople, type Check, type Shot } from '../shot';
 
 const MAX_FLAT_LIGHT_POINTS = 40;
@@ -10,8 +10,10 @@ const PEOPLE_FACTOR = 0.2;
 const TONAL_RANGES = [0.95, 0.25] as const;
 /** The mean magnitude of the coarse fingerprint, for the same two cases. */
 const LOCAL_CONTRASTS = [0.65, 0.15] as const;
-/** About one holiday photo in ten has more colour variety than this. */
+/** The colour variety of a very colourful scene. */
 const RICH_VARIETY = 0.6;
+/** A log brightness ratio beyond the drift of auto-exposure. */
+const DARKER_LOG_GAIN = -0.1;
 
 function computeFlatness({ scene }: Shot): number {
   const { lumaPercentiles } = scene.exposure;
@@ -22,9 +24,10 @@ function computeFlatness({ scene }: Shot): number {
 
 const computeDullness = ({ scene }: Shot) => ramp(scene.colour.variety, RICH_VARIETY, 0);
 
-/** Flat light and dull colour. Deeper shadows inflate both measures, so no frame beats the best-exposed one. */
+/** Flat light and dull colour. Deeper shadows inflate both measures, so a darker frame gains nothing from them. */
 export const checkVividness: Check = (shot, set) => {
-  const frames = [shot, findBestExposedFrame(shot, set)];
+  const reference = findBestExposedFrame(shot, set);
+  const frames = computeLogGain(shot, reference) < DARKER_LOG_GAIN ? [shot, reference] : [shot];
   const factor = showsPeople(shot) ? PEOPLE_FACTOR : 1;
   return [
     {

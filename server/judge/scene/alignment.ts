@@ -13,7 +13,7 @@ import {
   type Transform,
 } from './transform';
 
-export interface Alignment extends Mapping {
+interface Alignment extends Mapping {
   /** The normalised cross-correlation of the aligned medium fingerprints: 1 for identical photos. */
   correlation: number;
   /** The same for the fine fingerprints. */

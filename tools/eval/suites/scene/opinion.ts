@@ -71,7 +71,7 @@ export const OPINION_SUITE: Suite = {
         detail: `${cases.length} photos`,
         baseline: computeSpearman(baselineScores, ratings),
         target: 0.8,
-        floor: 0.7,
+        floor: 0.73,
       },
     ];
   },
