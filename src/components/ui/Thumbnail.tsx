@@ -13,28 +13,30 @@ interface ThumbnailProps extends ViewProps {
   whole?: boolean;
 }
 
-/** A photo cropped to its box, under any children. One that is lost or unreadable shows an icon. */
+/** Renders `uri` behind any children, or a placeholder icon if the file is missing or fails to decode. */
 export function Thumbnail({ uri, whole, style, children, ...props }: ThumbnailProps) {
   const styles = useStyles();
-  const [unreadable, setUnreadable] = useState<string | null>(null);
-  const isLost = uri === null || uri === unreadable;
+  const [failedUri, setFailedUri] = useState<string | null>(null);
+  const isMissing = uri === null || uri === failedUri;
 
   return (
     <View {...props} style={[styles.frame, style]}>
-      {isLost && (
-        <View style={[StyleSheet.absoluteFill, styles.lost]}>
+      {isMissing && (
+        <View style={[StyleSheet.absoluteFill, styles.placeholder]}>
           <Icon name="image-outline" size={26} tone="textSecondary" />
         </View>
       )}
-      {!isLost && uri !== undefined && (
+      {!isMissing && uri !== undefined && (
         <Image
           source={{ uri }}
           accessibilityLabel=""
           // The disk cache would keep a copy after the photo is deleted.
           cachePolicy="memory"
+          // Without this, iOS decodes and caches an original at full resolution.
+          enforceEarlyResizing
           contentFit={whole ? 'contain' : 'cover'}
           draggable={false}
-          onError={() => setUnreadable(uri)}
+          onError={() => setFailedUri(uri)}
           style={StyleSheet.absoluteFill}
         />
       )}
@@ -45,5 +47,5 @@ export function Thumbnail({ uri, whole, style, children, ...props }: ThumbnailPr
 
 const useStyles = themedStyles(({ colors }) => ({
   frame: { overflow: 'hidden', borderRadius: radius.tile, backgroundColor: colors.fill },
-  lost: { alignItems: 'center', justifyContent: 'center' },
+  placeholder: { alignItems: 'center', justifyContent: 'center' },
 }));
