@@ -17,7 +17,7 @@ export default function PickerScreen() {
   return (
     <Screen
       header={<Header title={t('picker.title')} action={removeAll} />}
-      footer={<Button label={t('picker.next')} disabled={!hasEnough} onPress={step.next} />}
+      footer={<Button label={t('picker.next')} disabled={!hasEnough || isPicking} onPress={step.next} />}
     >
       <PickNotices outcome={step.outcome} isDenied={step.isDenied} />
       {count === 0 ? (

@@ -59,6 +59,16 @@ test('adding an already selected photo shows a notice instead of a duplicate', a
   await expectPhotoOrder(app, [1, 2]);
 });
 
+test('Next is disabled until a pending pick completes', async ({ app, page }) => {
+  await app.pick(await createPhotos(2));
+
+  const fileChooser = page.waitForEvent('filechooser');
+  await app.button('Add photos').click();
+  await fileChooser;
+
+  await expect(app.button('Next')).toBeDisabled();
+});
+
 test('a tenth photo is dropped with a notice', async ({ app }) => {
   await app.pick(await createPhotos(10));
 
