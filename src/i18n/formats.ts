@@ -32,7 +32,11 @@ function createFormats(language: Language): Formats {
   };
 }
 
-const cache: Partial<Record<Language, Formats>> = {};
+const cache: Partial<Record<string, Formats>> = {};
 
-/** Cached per language, because Intl formatters are slow to construct and every History row uses one. */
-export const getFormats = (language: Language): Formats => (cache[language] ??= createFormats(language));
+/** Cached, because Intl formatters are slow to construct and every History row uses one. */
+export function getFormats(language: Language): Formats {
+  // A formatter keeps the time zone it was constructed in, so the key includes the current UTC offset.
+  const cacheKey = `${language} ${new Date().getTimezoneOffset()}`;
+  return (cache[cacheKey] ??= createFormats(language));
+}
