@@ -9,9 +9,10 @@ import { size, space } from '@/theme';
 
 import { HistoryRow } from './HistoryRow';
 
-/** Rows are read from storage as they mount, so few go in the first frame and few stand off screen. */
-const FIRST_ROWS = 3;
-const SCREENS_MOUNTED = 3;
+/** Each row reads from storage as it mounts, so small batches let the first thumbnails load sooner. */
+const ROWS_PER_BATCH = 3;
+/** The height of the mounted window, in viewports. */
+const WINDOW_SIZE = 3;
 
 export function HistoryList() {
   const { t } = useTranslation();
@@ -27,8 +28,9 @@ export function HistoryList() {
           <HistoryRow id={id} onDelete={() => remove(id)} />
         </View>
       )}
-      initialNumToRender={FIRST_ROWS}
-      windowSize={SCREENS_MOUNTED}
+      initialNumToRender={ROWS_PER_BATCH}
+      maxToRenderPerBatch={ROWS_PER_BATCH}
+      windowSize={WINDOW_SIZE}
       contentContainerStyle={[styles.content, { paddingBottom }]}
       ListEmptyComponent={
         <EmptyState icon="time-outline" title={t('history.emptyTitle')} message={t('history.empty')}>
