@@ -17,11 +17,11 @@ interface EmptyStateProps {
   children?: ReactNode;
 }
 
-/** The empty or error state of a screen. At large text sizes it omits the illustration to save height. */
+/** The empty or error state of a screen. At large text sizes it omits the illustration and the inset. */
 export function EmptyState({ title, message, icon, children }: EmptyStateProps) {
   const { isTextLarge } = useAppSize();
   return (
-    <View style={styles.state}>
+    <View style={[styles.state, !isTextLarge && styles.inset]}>
       {!isTextLarge && (
         <View style={styles.illustration}>
           <StateArt icon={icon} />
@@ -41,7 +41,8 @@ export function EmptyState({ title, message, icon, children }: EmptyStateProps) 
 }
 
 const styles = StyleSheet.create({
-  state: { flexGrow: 1, justifyContent: 'center', gap: space.sm, paddingHorizontal: space.lg },
+  state: { flexGrow: 1, justifyContent: 'center', gap: space.sm },
+  inset: { paddingHorizontal: space.lg },
   illustration: { alignItems: 'center', paddingBottom: space.lg },
   actions: { gap: space.sm, paddingTop: space.lg },
 });
