@@ -17,11 +17,11 @@ if (!settings) {
 }
 
 const log = pino({ level: settings.logLevel, redact: ['req'] });
-const onLost = (err: Error) => log.error({ err }, 'worker lost');
+const onWorkerError = (err: Error) => log.error({ err }, 'worker lost');
 
 const [judges, enhancers] = await Promise.all([
-  startJudges({ count: settings.workers, onLost }),
-  startEnhancers({ count: Math.ceil(settings.workers / JUDGES_PER_ENHANCER), onLost }),
+  startJudges({ count: settings.workers, onWorkerError }),
+  startEnhancers({ count: Math.ceil(settings.workers / JUDGES_PER_ENHANCER), onWorkerError }),
 ]);
 const app = await createApp({ engine: { compare, judges, enhancers }, settings, log });
 

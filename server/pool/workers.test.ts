@@ -25,7 +25,7 @@ async function start(t, options = {}) {
   const lost = [];
   const workers = await startWorkers(SCRIPTED_WORKER, {
     count: 1,
-    onLost: (error) => lost.push(error),
+    onWorkerError: (error) => lost.push(error),
     ...options,
   });
   t.after(() => workers.close());
@@ -89,7 +89,7 @@ test('the pool recovers after a replacement dies while loading', async (t) => {
 });
 
 test('a hung worker is replaced', async (t) => {
-  const { order } = await start(t, { stuckAfterMs: 500 });
+  const { order } = await start(t, { taskTimeoutMs: 500 });
   await assert.rejects(order(`wait ${flag('never').file}`), { name: 'TimeoutError' });
   await eventually(() =>
     order('again').then(

@@ -13,26 +13,32 @@ export interface Workers<Result> {
 
 export interface WorkerOptions {
   count: number;
-  /** Told when an idle worker dies. A busy one fails its photo instead. Both are replaced. */
-  onLost(error: Error): void;
-  /** A photo that takes this long has hung its worker. */
-  stuckAfterMs?: number;
+  /** Called when an idle worker exits. A busy worker rejects its task instead. Both are respawned. */
+  onWorkerError(error: Error): void;
+  /** A task that exceeds this timeout restarts the pool's workers. */
+  taskTimeoutMs?: number;
 }
 
-const blankPhoto = () =>
+const createBlankJpeg = () =>
   sharp({ create: { width: COPY_SIDE, height: COPY_SIDE, channels: 3, background: 'grey' } })
     .jpeg()
     .toBuffer();
 
+function destroyPool(pool: Tinypool): Promise<void> {
+  // tinypool unrefs idle workers, so the event loop could end before their exit events arrive.
+  for (const worker of pool.threads) worker.ref?.();
+  return pool.destroy();
+}
+
 /** Resolves once every worker has loaded `entry` and run its default export on a blank photo. */
 export async function startWorkers<Result>(
   entry: URL,
-  { count, onLost, stuckAfterMs = 2 * REQUEST_TIMEOUT_MS }: WorkerOptions,
+  { count, onWorkerError, taskTimeoutMs = 2 * REQUEST_TIMEOUT_MS }: WorkerOptions,
 ): Promise<Workers<Result>> {
-  const blank = await blankPhoto();
+  const warmUpJpeg = await createBlankJpeg();
   const pool = new Tinypool({
     filename: entry.href,
-    // Ending a thread during an inference would abort the whole server.
+    // Terminating a worker thread during inference would abort the whole process.
     runtime: 'child_process',
     serialization: 'advanced',
     minThreads: count,
@@ -40,23 +46,23 @@ export async function startWorkers<Result>(
     env: { ...process.env, ORT_DISABLE_TELEMETRY: '1' },
   });
   pool.on('error', (error: Error) => {
-    onLost(error);
-    // A replacement that dies while loading is only replaced for a new photo, so none may wait for it.
+    onWorkerError(error);
+    // tinypool respawns a worker that exited during start-up only for a new task, so queued tasks would hang.
     if (pool.threads.length === 0) pool.cancelPendingTasks();
   });
 
-  // Photos wait here: tinypool would answer an abort by killing a warmed worker.
-  const queue = new PQueue({ concurrency: count, timeout: stuckAfterMs });
+  // Tasks queue outside tinypool, which handles an abort signal by killing the worker.
+  const queue = new PQueue({ concurrency: count, timeout: taskTimeoutMs });
   queue.on('error', (error) => {
     if (!(error instanceof TimeoutError)) return;
-    // tinypool does not tell which worker holds a photo, so all start afresh.
+    // tinypool does not expose which worker runs a task, so all of them are restarted.
     for (const { threadId: pid } of pool.threads) process.kill(pid, 'SIGKILL');
   });
 
   try {
-    await Promise.all(pool.threads.map(() => pool.run(blank)));
+    await Promise.all(pool.threads.map(() => pool.run(warmUpJpeg)));
   } catch (cause) {
-    await pool.destroy();
+    await destroyPool(pool);
     throw new Error('A worker could not start.', { cause });
   }
 
@@ -69,7 +75,7 @@ export async function startWorkers<Result>(
       }),
     close() {
       queue.clear();
-      return pool.destroy();
+      return destroyPool(pool);
     },
   };
 }

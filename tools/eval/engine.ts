@@ -10,7 +10,7 @@ export type Engine = ReturnType<typeof startEngine>;
 
 /** The server's own path, from its worker pools to its reply, without the socket. */
 export function startEngine(workers: number) {
-  const options = { count: workers, onLost: console.error };
+  const options = { count: workers, onWorkerError: console.error };
   let judges: ReturnType<typeof startJudges> | undefined;
   let enhancers: ReturnType<typeof startEnhancers> | undefined;
   const measured = new Map<string, Promise<Measurements>>();
