@@ -111,7 +111,7 @@ export function createAppConfig(projectRoot: string): ExpoConfig {
   };
 }
 
-export default function productionConfig({ projectRoot }: ConfigContext): ExpoConfig {
+export default function createProductionConfig({ projectRoot }: ConfigContext): ExpoConfig {
   const server = z.url({ protocol: /^https$/ }).safeParse(process.env.EXPO_PUBLIC_API_URL);
   if (process.env.NODE_ENV === 'production' && !server.success) {
     throw new Error('A production build needs EXPO_PUBLIC_API_URL, set to the https address of your server.');

@@ -5,7 +5,7 @@ import type { ConfigContext, ExpoConfig } from 'expo/config';
 
 import { createAppConfig } from '../app.config';
 
-export default function developmentConfig({ projectRoot }: ConfigContext): ExpoConfig {
+export default function createDevelopmentConfig({ projectRoot }: ConfigContext): ExpoConfig {
   return {
     ...createAppConfig(projectRoot),
     platforms: ['ios', 'android', 'web'],

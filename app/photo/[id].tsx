@@ -11,7 +11,7 @@ export default function PhotoRoute() {
       {(comparison) => {
         const photo = comparison.photos.find((candidate) => candidate.id === id);
         return photo ? (
-          <PhotoDetail comparison={comparison} photo={photo} person={Number(person)} />
+          <PhotoDetail comparison={comparison} photo={photo} person={person ? Number(person) : undefined} />
         ) : (
           <ComparisonGone />
         );

@@ -3,7 +3,7 @@ import { screen } from '@testing-library/react-native';
 
 import { phoneServices } from '@/services/phone';
 
-import { compare, launch, renderWithServices, until } from '../../test/phone/app';
+import { compare, launchApp, renderWithServices, until } from '../../test/phone/app';
 import { device } from '../../test/phone/device';
 import { appFiles } from '../../test/phone/disk';
 import { useFaceCrops } from './useFaceCrops';
@@ -17,7 +17,7 @@ const subjects = [1, 2, 3].map((person) => ({
 let photos;
 
 beforeEach(async () => {
-  const comparison = await compare(await launch());
+  const comparison = await compare(await launchApp());
   photos = comparison.photos.map((photo) => ({ ...photo, subjects }));
 });
 

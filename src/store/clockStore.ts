@@ -11,10 +11,10 @@ const MINUTE_MS = 60_000;
 
 const getCurrentClock = (): Clock => ({ now: Date.now(), today: formatLocalDate(new Date()) });
 
-/** The time as screens see it, so that the quota and Premium change while the app is open. */
+/** The current time as state, so that the quota and Premium status update while the app is open. */
 export const useClockStore = create<Clock>(getCurrentClock);
 
-/** Reads the time, and brings the screens up to it. */
+/** Updates `useClockStore` from the system time and returns the new state. */
 export function readClock(): Clock {
   useClockStore.setState(getCurrentClock());
   return useClockStore.getState();

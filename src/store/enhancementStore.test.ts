@@ -3,7 +3,7 @@ import { AppState, PixelRatio, Platform } from 'react-native';
 
 import { phoneServices } from '@/services/phone';
 
-import { launch, returnToApp, server, until } from '../../test/phone/app';
+import { launchApp, returnToApp, server, until } from '../../test/phone/app';
 import { addToLibrary, device } from '../../test/phone/device';
 import { appFiles } from '../../test/phone/disk';
 import { createGlState, glState } from '../../test/phone/gl';
@@ -195,7 +195,7 @@ test.each([4032, 4000])(
   'the next launch deletes a result %d px wide that was never released',
   async (width) => {
     await runSession({ width });
-    await launch();
+    await launchApp();
     expect(appFiles()).toEqual([]);
   },
 );

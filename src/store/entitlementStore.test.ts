@@ -1,7 +1,7 @@
 import { beforeEach, describe, expect, jest, test } from '@jest/globals';
 import { act } from '@testing-library/react-native';
 
-import { compare, launch, returnToApp } from '../../test/phone/app';
+import { compare, launchApp, returnToApp } from '../../test/phone/app';
 import { addToLibrary, device } from '../../test/phone/device';
 
 const HOUR_MS = 3_600_000;
@@ -9,7 +9,7 @@ const DAY_MS = 24 * HOUR_MS;
 const KEY = 'ABCD-1234';
 
 const checkLicense = jest.fn();
-const open = () => launch({ entitlement: { checkLicense, startCheckout: jest.fn() } });
+const open = () => launchApp({ entitlement: { checkLicense, startCheckout: jest.fn() } });
 const activate = (app, key = KEY) => act(() => app.current.premium.activate(key));
 
 async function paidUp() {
@@ -66,7 +66,7 @@ describe('entering a key', () => {
   });
 
   test('is not offered in a build with no provider', async () => {
-    expect((await launch()).current.premium).toMatchObject({ canPurchase: false, isPremium: false });
+    expect((await launchApp()).current.premium).toMatchObject({ canPurchase: false, isPremium: false });
   });
 });
 

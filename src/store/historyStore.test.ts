@@ -4,7 +4,7 @@ import { act } from '@testing-library/react-native';
 import { useComparison } from '@/hooks/useComparison';
 import { phoneServices } from '@/services/phone';
 
-import { compare, launch, renderWithServices, runEnds, until } from '../../test/phone/app';
+import { compare, launchApp, renderWithServices, runEnds, until } from '../../test/phone/app';
 import { device } from '../../test/phone/device';
 import { appFiles, writeToCache } from '../../test/phone/disk';
 import { usePhotoSource } from '../../test/phone/photoSource';
@@ -38,7 +38,7 @@ const filesOf = ({ id }) => appFiles().filter((path) => path.includes(id));
 
 describe('what is stored', () => {
   test('is nothing on a fresh install', async () => {
-    const app = await launch();
+    const app = await launchApp();
     expect(app.current).toMatchObject({
       history: { ids: [] },
       quota: { left: 3 },
@@ -49,7 +49,7 @@ describe('what is stored', () => {
 
   test('in format 1 opens whole, with or without the evidence', async () => {
     store(format1);
-    const app = await launch();
+    const app = await launchApp();
     expect(app.current.history.ids).toEqual([WITH_EVIDENCE.id, PLAIN.id]);
     expect((await open(PLAIN.id)).comparison).toEqual({ ...PLAIN, myPickPhotoId: null });
     expect((await open(WITH_EVIDENCE.id)).comparison).toEqual(WITH_EVIDENCE);
@@ -63,7 +63,7 @@ describe('what is stored', () => {
     async (text) => {
       storeRecords(3);
       device.storage.set('winnow/comparison/2/2', text);
-      expect((await launch()).current.history.ids).toEqual(['3', '1']);
+      expect((await launchApp()).current.history.ids).toEqual(['3', '1']);
       expect(await open('2')).toEqual({ status: 'missing' });
       expect(device.storage.get('winnow/comparison/2/2')).toBe(text);
     },
@@ -71,24 +71,24 @@ describe('what is stored', () => {
 
   test('loses only the damaged field of the settings', async () => {
     store({ 'winnow/settings': { state: { language: 'ja', appearance: 7 }, version: 1 } });
-    await launch();
+    await launchApp();
     expect(useSettingsStore.getState()).toEqual({ ...DEFAULT_SETTINGS, language: 'ja' });
   });
 
   test('is not pruned because the limit was lost', async () => {
     storeRecords(80);
     device.storage.set('winnow/settings', '{"state":{"historyLim');
-    const app = await launch();
+    const app = await launchApp();
     await compare(app);
     expect(app.current.history.ids).toHaveLength(81);
   });
 
   test('takes no more reads at launch with 200 comparisons than with 3', async () => {
     storeRecords(3);
-    await launch();
+    await launchApp();
     const readsWithThree = device.reads;
     storeRecords(200);
-    expect((await launch()).current.history.ids).toHaveLength(200);
+    expect((await launchApp()).current.history.ids).toHaveLength(200);
     expect(device.reads).toBe(2 * readsWithThree);
     expect(await open('7')).toMatchObject({ status: 'ready', isSaved: true });
   });
@@ -96,12 +96,12 @@ describe('what is stored', () => {
 
 describe('the history', () => {
   test('keeps a deletion and my pick across a restart', async () => {
-    const app = await launch();
+    const app = await launchApp();
     const [first, second] = [await compare(app), await compare(app)];
     await act(() => app.current.history.remove(second.id));
     await act(() => setMyPick(first.id, first.photos[1].id));
 
-    expect((await launch()).current.history.ids).toEqual([first.id]);
+    expect((await launchApp()).current.history.ids).toEqual([first.id]);
     expect((await open(first.id)).comparison).toEqual({ ...first, myPickPhotoId: first.photos[1].id });
     expect(filesOf(first)).toHaveLength(2);
     expect(filesOf(second)).toEqual([]);
@@ -110,7 +110,7 @@ describe('the history', () => {
   test('deletes files without a record shortly after launch', async () => {
     await phoneServices.files.keep(writeToCache('Temporary', 'jpg', ''), 'thumbnails/unsaved-id/1.jpg');
     jest.useFakeTimers();
-    await launch();
+    await launchApp();
 
     await act(() => jest.advanceTimersByTimeAsync(5000));
 
@@ -119,7 +119,7 @@ describe('the history', () => {
 
   test('prunes the oldest with their files, and clears', async () => {
     device.access = 'none';
-    const app = await launch();
+    const app = await launchApp();
     await act(() => app.current.history.setLimit(2));
     const [first, second, third] = [await compare(app), await compare(app), await compare(app)];
     expect(app.current.history.ids).toEqual([third.id, second.id]);
@@ -133,7 +133,7 @@ describe('the history', () => {
   test('caps its copies of originals, dropping the oldest losers first', async () => {
     device.access = 'none';
     const locate = async (path) => (await phoneServices.files.locate(path)) && { bytes: 80 * 1024 * 1024 };
-    const app = await launch({ files: { ...phoneServices.files, locate } });
+    const app = await launchApp({ files: { ...phoneServices.files, locate } });
     const photos = [await compare(app), await compare(app), await compare(app)].flatMap((one) => one.photos);
     const isKept = ({ assetUri }) => appFiles().includes(`cache/${assetUri}`);
     expect(photos.map(isKept)).toEqual([true, false, true, true, true, true]);
@@ -148,7 +148,7 @@ describe('a full disk', () => {
       const keep = jest.fn(phoneServices.files.keep);
       if (refused === 'files')
         keep.mockImplementationOnce(phoneServices.files.keep).mockRejectedValue('ENOSPC');
-      const app = await launch({ files: { ...phoneServices.files, keep } });
+      const app = await launchApp({ files: { ...phoneServices.files, keep } });
       const comparison = await compare(app);
 
       expect(await open(comparison.id)).toEqual({ status: 'ready', comparison, isSaved: false });
@@ -163,7 +163,7 @@ describe('a full disk', () => {
 
   test('does not accumulate the temporary files of unsaved results', async () => {
     Object.assign(device, { access: 'none', writesLeft: 0 });
-    const app = await launch();
+    const app = await launchApp();
     await compare(app);
     const firstResultFiles = appFiles();
 
@@ -179,7 +179,7 @@ describe('a full disk', () => {
       cancelRun();
       throw new Error('ENOSPC');
     });
-    const app = await launch({ files: { ...phoneServices.files, keep } });
+    const app = await launchApp({ files: { ...phoneServices.files, keep } });
     await compare(app);
 
     act(() => void app.current.retry());
@@ -189,7 +189,7 @@ describe('a full disk', () => {
 
   test('makes a deletion, a pick and a setting fail openly', async () => {
     storeRecords(1);
-    const app = await launch();
+    const app = await launchApp();
     device.writesLeft = 0;
     await expect(app.current.history.remove('1')).rejects.toThrow('full');
     await expect(setMyPick('1', PLAIN.photos[1].id)).rejects.toThrow('full');

@@ -4,7 +4,16 @@ import { act } from '@testing-library/react-native';
 
 import { phoneServices } from '@/services/phone';
 
-import { compare, launch, OPEN_EYED_FACE, pick, runEnds, server, settle, until } from '../../test/phone/app';
+import {
+  compare,
+  launchApp,
+  OPEN_EYED_FACE,
+  pick,
+  runEnds,
+  server,
+  settle,
+  until,
+} from '../../test/phone/app';
 import { addToLibrary, device } from '../../test/phone/device';
 import { appFiles } from '../../test/phone/disk';
 import { validReply } from '../../test/replies';
@@ -23,7 +32,7 @@ function expectNothingSpent(app) {
 
 describe('a comparison', () => {
   test('goes through its four stages, ranks the photos and counts once', async () => {
-    const app = await launch();
+    const app = await launchApp();
     const stages = new Set();
     const stop = useRunStore.subscribe(({ run }) => stages.add(run.stage ?? run.status));
     const comparison = await compare(app, addToLibrary({}, { exifTime: '2026:05:04 18:30:07' }, {}));
@@ -60,7 +69,7 @@ describe('a comparison', () => {
       { width: 640, height: 480 },
       { width: 20_000, height: 10 },
     ];
-    await compare(await launch(), addToLibrary(...sizes));
+    await compare(await launchApp(), addToLibrary(...sizes));
 
     const [{ fields, photos }] = server.requests;
     expect(fields).toMatchObject({ purpose: 'selfie', language: 'en' });
@@ -73,7 +82,7 @@ describe('a comparison', () => {
   });
 
   test('decodes each original once, and leaves only thumbnails behind', async () => {
-    await compare(await launch());
+    await compare(await launchApp());
     expect(device).toMatchObject({ decodes: 2, bitmapsHeld: 0 });
     expect(appFiles()).toEqual([
       expect.stringContaining('/thumbnails/'),
@@ -86,7 +95,7 @@ describe('a comparison', () => {
     [1, { width: 8000, height: 6000 }],
   ])('decodes %i at a time when the largest photo is %j', async (expectedCount, largestSize) => {
     const decode = jest.fn(() => new Promise(() => {}));
-    const app = await launch({ imaging: { decode } });
+    const app = await launchApp({ imaging: { decode } });
     await pick(app, addToLibrary({}, {}, largestSize));
 
     await act(async () => app.current.start('pet'));
@@ -95,7 +104,7 @@ describe('a comparison', () => {
   });
 
   test('starts once on a double tap', async () => {
-    const app = await launch();
+    const app = await launchApp();
     await pick(app);
     const { start } = app.current;
     expect(await act(async () => [start('pet'), start('pet')])).toEqual(['started', 'already_running']);
@@ -108,7 +117,7 @@ describe('a comparison', () => {
     ['too_few', () => addToLibrary({}).flatMap((photo) => [photo, photo])],
     ['too_many', () => addToLibrary({}, {}, {}, {}, {})],
   ])('is blocked with %s photos', async (outcome, photos) => {
-    const app = await launch();
+    const app = await launchApp();
     await pick(app, photos());
     expect(await act(async () => app.current.start('pet'))).toBe(outcome);
     expect(app.current.run.status).toBe('idle');
@@ -119,7 +128,7 @@ describe('the face check', () => {
   test('hints at the count, and only at eyes below 0.4', async () => {
     const blink = { ...OPEN_EYED_FACE, leftEyeOpenProbability: 0.1, rightEyeOpenProbability: 0.4 };
     FaceDetection.detect.mockResolvedValueOnce([OPEN_EYED_FACE, blink, { frame: blink.frame }]);
-    await compare(await launch());
+    await compare(await launchApp());
 
     const box = { x: 0.25, y: 0.25, width: 0.125, height: 0.25 };
     expect(sentHints()).toEqual([
@@ -130,7 +139,7 @@ describe('the face check', () => {
 
   test('that fails gives an unknown count, and face flaws stand', async () => {
     FaceDetection.detect.mockRejectedValueOnce(new Error('Face detection failed'));
-    const { photos } = await compare(await launch());
+    const { photos } = await compare(await launchApp());
     expect(sentHints()[0]).toEqual({ faceCount: null });
     expect(photos[1].flaws).toEqual(['face_blur']);
   });
@@ -140,14 +149,14 @@ describe('the face check', () => {
     const reply = validReply(2);
     reply.photos[0].flaws = ['eyes_closed', 'cluttered_bg'];
     server.behave(reply);
-    expect((await compare(await launch())).photos[1].flaws).toEqual(['cluttered_bg']);
+    expect((await compare(await launchApp())).photos[1].flaws).toEqual(['cluttered_bg']);
   });
 });
 
 describe('a failure', () => {
   test('of form is retried once, unseen', async () => {
     server.behave('malformed', 'valid');
-    const app = await launch();
+    const app = await launchApp();
     expect(await compare(app)).toMatchObject({ status: 'done' });
     expect(server.requests).toHaveLength(2);
     expect(app.current.quota.left).toBe(2);
@@ -159,7 +168,7 @@ describe('a failure', () => {
     ['refusal', 'refused', 1],
   ])('(%s) costs nothing', async (behaviour, errorCode, requestCount) => {
     server.behave(behaviour);
-    const app = await launch();
+    const app = await launchApp();
     await compare(app);
     expect(app.current.run).toEqual({ status: 'failed', errorCode });
     expect(app.current.message.title).toBe("Couldn't analyze, try again");
@@ -173,7 +182,7 @@ describe('a failure', () => {
       .spyOn(AbortSignal, 'timeout')
       .mockReturnValueOnce(timeoutController.signal);
     server.behave('slow');
-    const app = await launch();
+    const app = await launchApp();
     await pick(app);
     act(() => void app.current.start('pet'));
     await until(() => expect(server.requests).toHaveLength(1));
@@ -187,7 +196,7 @@ describe('a failure', () => {
 
   test('offline says so, and Retry compares the same photos', async () => {
     device.isOnline = false;
-    const app = await launch();
+    const app = await launchApp();
     await compare(app);
     expect(app.current.message.title).toBe('No connection');
     expectNothingSpent(app);
@@ -202,7 +211,7 @@ describe('a failure', () => {
     ['image/heic', /can't read this HEIC file/],
     ['image/jpeg', /damaged/],
   ])('to open a photo of type %s names it, and the rest go on', async (mimeType, cause) => {
-    const app = await launch();
+    const app = await launchApp();
     await compare(app, addToLibrary({}, { isUnreadable: true, mimeType }, {}));
     expect(app.current.message).toEqual({
       title: "Photo 2 can't be opened",
@@ -217,7 +226,7 @@ describe('a failure', () => {
 
   test('to write a copy blames the storage, not the photo', async () => {
     const image = { saveCopy: () => Promise.reject(new Error('ENOSPC')), release: jest.fn() };
-    const app = await launch({ imaging: { decode: async () => image } });
+    const app = await launchApp({ imaging: { decode: async () => image } });
     await compare(app);
     expect(app.current.run).toEqual({ status: 'failed', errorCode: 'no_space' });
     expect(image.release).toHaveBeenCalled();
@@ -228,7 +237,7 @@ describe('Cancel', () => {
   test.each(['resizing', 'faces', 'sending', 'ranking'])(
     'while %s counts and keeps nothing',
     async (stage) => {
-      const app = await launch();
+      const app = await launchApp();
       await pick(app);
       const discard = jest.spyOn(phoneServices.files, 'discard');
       const stop = useRunStore.subscribe(({ run }) => run.stage === stage && cancelRun());
@@ -244,7 +253,7 @@ describe('Cancel', () => {
 
   test('and a new start give one result', async () => {
     server.behave('slow', 'valid');
-    const app = await launch();
+    const app = await launchApp();
     await pick(app);
     act(() => void app.current.start('pet'));
     await until(() => expect(server.requests).toHaveLength(1));
@@ -262,7 +271,7 @@ describe('Cancel', () => {
       return phoneServices.files.keep(uri, path);
     });
     device.access = 'none';
-    const app = await launch({ files: { ...phoneServices.files, keep } });
+    const app = await launchApp({ files: { ...phoneServices.files, keep } });
     await compare(app);
     await settle();
 

@@ -4,7 +4,7 @@ import fc from 'fast-check';
 
 import { countRemainingComparisons } from '@/services/quota';
 
-import { compare, launch, pick, returnToApp } from '../../test/phone/app';
+import { compare, launchApp, pick, returnToApp } from '../../test/phone/app';
 import { setTimeZone } from '../../test/phone/device';
 import { readClock } from './clockStore';
 import { countComparison, useUsageStore } from './usageStore';
@@ -14,19 +14,19 @@ const HOUR_MS = 3_600_000;
 async function spentAt(zone, time) {
   setTimeZone(zone);
   jest.useFakeTimers({ now: Date.parse(time) });
-  const app = await launch();
+  const app = await launchApp();
   await act(() => Promise.all([countComparison(), countComparison(), countComparison()]));
   expect(app.current.quota.left).toBe(0);
   return app;
 }
 
 test('the fourth comparison of a day is refused, also after a restart, and its photos stay', async () => {
-  const earlier = await launch();
+  const earlier = await launchApp();
   for (const left of [2, 1, 0]) {
     await compare(earlier);
     expect(earlier.current.quota.left).toBe(left);
   }
-  const app = await launch();
+  const app = await launchApp();
   await pick(app);
   expect(await act(async () => app.current.start('pet'))).toBe('quota_used');
   expect(app.current.selection.photos).toHaveLength(2);

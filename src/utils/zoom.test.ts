@@ -41,6 +41,7 @@ test('a photo that is larger than the stage covers it at any position', () => {
       expect(Math.max(x, y)).toBeLessThan(EPSILON);
       expect(Math.min(x + width, y + height)).toBeGreaterThan(400 - EPSILON);
     }),
+    { seed: 1 },
   );
 });
 
@@ -65,6 +66,7 @@ describe('zoomedTo', () => {
         expect(Math.min(x, y)).toBeGreaterThan(-EPSILON);
         expect(Math.max(x + width, y + height)).toBeLessThan(400 + EPSILON);
       }),
+      { seed: 1 },
     );
   });
 

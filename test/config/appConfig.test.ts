@@ -4,14 +4,14 @@ import path from 'node:path';
 
 import { afterEach, expect, jest, test } from '@jest/globals';
 
-import productionConfig from '../../app.config';
+import createProductionConfig from '../../app.config';
 import english from '../../src/i18n/locales/en.json';
 
 const projectRoot = path.join(__dirname, '../..');
 
 function buildWith(address) {
   jest.replaceProperty(process, 'env', { NODE_ENV: 'production', EXPO_PUBLIC_API_URL: address });
-  return productionConfig({ projectRoot });
+  return createProductionConfig({ projectRoot });
 }
 
 afterEach(() => jest.restoreAllMocks());

@@ -19,7 +19,7 @@ test.describe('with the plain reply, which has no subjects or flaw boxes', () =>
     await expect(app.button('Faces side by side')).toHaveCount(0);
   });
 
-  test('Photo Detail shows the sub-scores, the content type and the notes', async ({ app, page }) => {
+  test('Photo Detail shows the five sub-scores', async ({ app, page }) => {
     await app.ranked(2).click();
     await expect(page.getByRole('meter')).toHaveText([
       /^Face79/,
@@ -28,7 +28,15 @@ test.describe('with the plain reply, which has no subjects or flaw boxes', () =>
       /^Technical quality81/,
       /^Impact56/,
     ]);
+  });
+
+  test('Photo Detail shows the content type', async ({ app }) => {
+    await app.ranked(2).click();
     await expect(app.text('Single face')).toBeVisible();
+  });
+
+  test('Photo Detail shows the comparison notes', async ({ app }) => {
+    await app.ranked(2).click();
     await expect(app.text('Almost identical to #1.')).toBeVisible();
   });
 
@@ -36,6 +44,11 @@ test.describe('with the plain reply, which has no subjects or flaw boxes', () =>
     await app.ranked(2).click();
     await expect(app.text('Blurry face')).toBeVisible();
     await expect(getSwitch(app, 'Blurry face')).toHaveCount(0);
+  });
+
+  test('Enhance opens Premium on the free tier', async ({ app }) => {
+    await app.button(/^Enhance.*Premium$/).click();
+    await expect(app.heading(app.words.premium.name)).toBeVisible();
   });
 
   test('New comparison opens an empty Picker', async ({ app, page }) => {
@@ -46,6 +59,18 @@ test.describe('with the plain reply, which has no subjects or flaw boxes', () =>
     await chooser.setFiles([]);
     await expect(app.text(app.words.picker.emptyTitle)).toBeVisible();
   });
+});
+
+test('Results says that the comparison was not saved when storage is full', async ({ app, page }) => {
+  await page.evaluate(() => {
+    Storage.prototype.setItem = () => {
+      throw new DOMException('The storage quota is exceeded.', 'QuotaExceededError');
+    };
+  });
+
+  await app.compare(await createPhotos(2));
+
+  await expect(app.text(app.words.results.notSavedTitle)).toBeVisible();
 });
 
 test('the winner card identifies the photo by its position and capture time', async ({ app }) => {

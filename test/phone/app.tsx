@@ -80,7 +80,7 @@ export function resetStores() {
 }
 
 /** Starts the app as a new process would: with what is stored, and nothing else. */
-export async function launch(providers: Partial<Services> = {}) {
+export async function launchApp(providers: Partial<Services> = {}) {
   await cleanupAsync();
   resetStores();
   const services = { ...phoneServices, ...providers };
@@ -102,7 +102,7 @@ export async function launch(providers: Partial<Services> = {}) {
   expect(app.current.isReady).toBe(true);
   return app;
 }
-type App = Awaited<ReturnType<typeof launch>>;
+type App = Awaited<ReturnType<typeof launchApp>>;
 
 export function pick(app: App, photos: LibraryPhoto[] = addToLibrary({}, {})) {
   device.choice = photos;

@@ -9,7 +9,7 @@ import type { ComparedPhoto } from '@/types';
 export function MyPickToggle({ photo, isMyPick }: { photo: ComparedPhoto; isMyPick: boolean }) {
   const { t } = useTranslation();
   const haptics = useHaptics();
-  const toggle = () =>
+  const toggleMyPick = () =>
     setMyPick(photo.comparisonId, isMyPick ? null : photo.id).then(
       haptics.tick,
       toastFailure(t('photo.pickNotSaved')),
@@ -23,7 +23,7 @@ export function MyPickToggle({ photo, isMyPick }: { photo: ComparedPhoto; isMyPi
       variant={isMyPick ? 'primary' : 'secondary'}
       icon={isMyPick ? 'heart' : 'heart-outline'}
       label={t('results.myPick')}
-      onPress={toggle}
+      onPress={toggleMyPick}
       style={styles.toggle}
     />
   );

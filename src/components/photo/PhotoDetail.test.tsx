@@ -9,7 +9,7 @@ import { SafeAreaInsetsContext } from 'react-native-safe-area-context';
 import { ServicesContext } from '@/services/context';
 import { phoneServices } from '@/services/phone';
 
-import { compare, launch, until } from '../../../test/phone/app';
+import { compare, launchApp, until } from '../../../test/phone/app';
 import { addToLibrary } from '../../../test/phone/device';
 import { PhotoDetail } from './PhotoDetail';
 
@@ -29,7 +29,7 @@ function getMountedRanks(cachePolicy) {
   return photos.filter(({ assetUri }) => uris.includes(assetUri)).map(({ rank }) => rank);
 }
 
-const pan = (finalEvent) =>
+const firePanGesture = (finalEvent) =>
   act(async () =>
     fireGestureHandler(getByGestureTestId('stage-pan'), [
       { state: State.BEGAN },
@@ -39,12 +39,12 @@ const pan = (finalEvent) =>
   );
 
 beforeEach(async () => {
-  const comparison = await compare(await launch(), addToLibrary({}, {}, {}, {}));
+  const comparison = await compare(await launchApp(), addToLibrary({}, {}, {}, {}));
   photos = comparison.photos;
   render(
     <ServicesContext value={phoneServices}>
       <SafeAreaInsetsContext value={{ top: 47, bottom: 34, left: 0, right: 0 }}>
-        <PhotoDetail comparison={comparison} photo={photos[3]} person={NaN} />
+        <PhotoDetail comparison={comparison} photo={photos[3]} />
       </SafeAreaInsetsContext>
     </ServicesContext>,
   );
@@ -68,7 +68,7 @@ test.each([
   ['a long drag', { translationX: 200 }],
   ['a short, fast fling', { translationX: 30, velocityX: 1500 }],
 ])('%s changes the rank', async (_description, finalEvent) => {
-  await pan(finalEvent);
+  await firePanGesture(finalEvent);
   expect(router.setParams).toHaveBeenCalledWith({ id: photos[2].id });
 });
 
@@ -77,6 +77,6 @@ test.each([
   ['a drag that the system cancels', { translationX: 200, state: State.CANCELLED }],
   ['a drag past the last photo', { translationX: -200 }],
 ])('%s keeps the rank', async (_description, finalEvent) => {
-  await pan(finalEvent);
+  await firePanGesture(finalEvent);
   expect(router.setParams).not.toHaveBeenCalled();
 });

@@ -17,7 +17,7 @@ interface PhotoDetailProps {
   comparison: Comparison;
   photo: ComparedPhoto;
   /** The photo opens zoomed to this person, if they are in it. */
-  person: number;
+  person?: number;
 }
 
 export function PhotoDetail({ comparison, photo, person }: PhotoDetailProps) {

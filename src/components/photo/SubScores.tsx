@@ -26,15 +26,18 @@ export function SubScores({ photo, baseline }: { photo: ComparedPhoto; baseline:
       </View>
       {compareSubScores(photo, baseline).map(({ name, value, baselineValue }) => {
         const label = t(`subScores.${name}`);
-        const differenceProps = baselineValue !== null && {
-          accessory: <Difference points={value - baselineValue} style={styles.difference} />,
-          spokenLabel: t('photo.difference', {
-            name: label,
-            difference: format.difference(value - baselineValue),
-            rank,
-          }),
-        };
-        return <ScoreBar key={name} label={label} value={value} {...differenceProps} />;
+        if (baselineValue === null) return <ScoreBar key={name} label={label} value={value} />;
+
+        const points = value - baselineValue;
+        return (
+          <ScoreBar
+            key={name}
+            label={label}
+            value={value}
+            accessory={<Difference points={points} style={styles.difference} />}
+            spokenLabel={t('photo.difference', { name: label, difference: format.difference(points), rank })}
+          />
+        );
       })}
     </Card>
   );

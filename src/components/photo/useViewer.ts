@@ -12,10 +12,11 @@ import { unionOf } from '@/utils/boxes';
 import { useZoom } from './useZoom';
 
 /** The state of Photo Detail, and the actions that its gestures and its buttons have in common. */
-export function useViewer(photos: ComparedPhoto[], photo: ComparedPhoto, initialPerson: number) {
+export function useViewer(photos: ComparedPhoto[], photo: ComparedPhoto, initialPerson?: number) {
   const { t } = useTranslation();
   const haptics = useHaptics();
-  const zoomState = useZoom(photo, findSubject(photo, initialPerson)?.box);
+  const initialSubject = initialPerson === undefined ? undefined : findSubject(photo, initialPerson);
+  const zoomState = useZoom(photo, initialSubject?.box);
   const [isFlipped, setIsFlipped] = useState(false);
   const [highlightedFlaw, setHighlightedFlaw] = useState<FlawCode>();
   const [isExpanded, setIsExpanded] = useState(false);

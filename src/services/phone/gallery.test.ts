@@ -4,7 +4,7 @@ import { launchImageLibraryAsync } from 'expo-image-picker';
 import { requestPermissionsAsync } from 'expo-media-library';
 import { Platform } from 'react-native';
 
-import { compare, launch, pick, renderWithServices, returnToApp, until } from '../../../test/phone/app';
+import { compare, launchApp, pick, renderWithServices, returnToApp, until } from '../../../test/phone/app';
 import { addToLibrary, device } from '../../../test/phone/device';
 import { appFiles, wipeDisk, writeToCache } from '../../../test/phone/disk';
 import { addressOf } from '../../../test/phone/library';
@@ -41,7 +41,7 @@ describe('picking', () => {
     ['none', 'denied'],
   ])('asks for photos once, and works when the answer is %s', async (answer, access) => {
     Object.assign(device, { access: 'undetermined', answer });
-    const app = await launch();
+    const app = await launchApp();
     await pick(app);
     await pick(app);
     expect(requestPermissionsAsync.mock.calls).toEqual([[false, ['photo']]]);
@@ -54,7 +54,7 @@ describe('picking', () => {
     async (pickerHides) => {
       Object.assign(device, { pickerHides, access: 'none' });
       const photos = addToLibrary(...Array(11).fill({}));
-      const app = await launch();
+      const app = await launchApp();
       await pick(app, photos.slice(0, 4));
       expect(await pick(app, photos.slice(3))).toEqual({ added: 5, duplicates: 1, leftOut: 2 });
       expect(appFiles()).toHaveLength(9);
@@ -63,7 +63,7 @@ describe('picking', () => {
 
   test('detects access that was granted in the system settings', async () => {
     device.access = 'none';
-    const app = await launch();
+    const app = await launchApp();
     await pick(app);
 
     device.access = 'all';
@@ -73,7 +73,7 @@ describe('picking', () => {
   });
 
   test('deletes the copy of each photo that leaves the selection', async () => {
-    const app = await launch();
+    const app = await launchApp();
     await pick(app, addToLibrary({ name: 'a.jpg' }, { name: 'b.jpg' }, { name: 'c.jpg' }, { name: 'd.jpg' }));
     act(() => {
       const { move, remove, keepFirst, photos } = app.current.selection;
@@ -118,7 +118,7 @@ describe('an original', () => {
     'that is deleted turns missing, when the picker hid %j',
     async (pickerHides) => {
       device.pickerHides = pickerHides;
-      const source = await winnerOf(await compare(await launch()));
+      const source = await winnerOf(await compare(await launchApp()));
       expect(source.current.uri).toBe(addressOf(device.library.pop()));
       await returnToApp();
       expect(source.current).toMatchObject({
@@ -134,7 +134,7 @@ describe('an original', () => {
   });
 
   test.each(['limited', 'none'])('is unknown, not missing, once access is %s', async (access) => {
-    const comparison = await compare(await launch());
+    const comparison = await compare(await launchApp());
     device.access = access;
     expect((await winnerOf(comparison)).current.original).toEqual({ state: 'unknown' });
   });
@@ -142,17 +142,17 @@ describe('an original', () => {
   test('picked without access lives on as a copy, until the system clears the cache', async () => {
     device.access = 'none';
     const comparison = await compare(
-      await launch(),
+      await launchApp(),
       addToLibrary({}, { name: 'a.jpeg', mimeType: 'image/heic' }),
     );
-    await launch();
+    await launchApp();
     expect((await winnerOf(comparison)).current.uri).toMatch(/cache\/originals\/.+\.heic$/);
     wipeDisk();
     expect((await winnerOf(comparison)).current).toMatchObject({ uri: null, original: { state: 'unknown' } });
   });
 
   test('leaves a thumbnail where no backup reaches', async () => {
-    await compare(await launch());
+    await compare(await launchApp());
     expect(appFiles()[0]).toMatch(Platform.OS === 'ios' ? /^cache\/thumbnails/ : /^document\/thumbnails/);
   });
 });

@@ -3,7 +3,7 @@ import { act } from '@testing-library/react-native';
 import { File } from 'expo-file-system';
 import { shareAsync } from 'expo-sharing';
 
-import { compare, launch } from '../../../test/phone/app';
+import { compare, launchApp } from '../../../test/phone/app';
 import { addToLibrary, device } from '../../../test/phone/device';
 import { appFiles, writeToCache } from '../../../test/phone/disk';
 import { sharing } from './sharing';
@@ -17,7 +17,7 @@ beforeEach(() => {
 });
 
 async function withWinner() {
-  const app = await launch();
+  const app = await launchApp();
   const { photos } = await compare(app, addToLibrary({}, { name: 'best.heic', mimeType: 'image/heic' }));
   jest.useFakeTimers();
   return { ...app.current, winner: photos[0], filesBefore: appFiles() };

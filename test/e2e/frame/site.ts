@@ -22,7 +22,7 @@ export interface Site {
 }
 
 /** Listens on a free loopback port, and returns it. */
-async function listen(server: Server): Promise<number> {
+async function listenOnFreePort(server: Server): Promise<number> {
   await once(server.listen(0, '127.0.0.1'), 'listening');
   return (server.address() as AddressInfo).port;
 }
@@ -55,7 +55,7 @@ export async function startSite(serverUrl: string): Promise<Site> {
   });
 
   return {
-    url: `http://127.0.0.1:${await listen(server)}`,
+    url: `http://127.0.0.1:${await listenOnFreePort(server)}`,
     uploads: (wanted) =>
       Promise.all(
         sent
