@@ -45,7 +45,7 @@ const TECHNICAL_FAULTS = [
 
 const LANDSCAPE_FAULTS = [
   ['tilted', (photo) => createTiltedCopy(photo, 5), /tilted/],
-  ['blown-sky', createBlownSkyCopy, /sky is washed out/],
+  ['blown-sky', createBlownSkyCopy, /sky is washed out|too bright/],
   ['finger-covered', (photo) => createObstructedCopy(photo, 'finger'), /blocks/],
   ['post-covered', (photo) => createObstructedCopy(photo, 'post'), /blocks/],
   ['desaturated', createDesaturatedCopy, /colors are richer/],
@@ -82,9 +82,9 @@ for (const [name, photo, faults] of [
   });
 }
 
-for (const side of [256, 768]) {
-  test(`a ${side} px landscape is classified as a landscape`, async () => {
-    const [result] = await judgePhotos([await scene('lake', { width: side, height: 0.75 * side }), group]);
+for (const name of ['lake', 'lighthouse', 'balloons']) {
+  test(`the ${name} scene is classified as a landscape`, async () => {
+    const [result] = await judgePhotos([await asCopy(sharp(await scene(name))), group]);
     assert.equal(result.contentType, 'landscape');
   });
 }

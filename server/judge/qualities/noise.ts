@@ -6,7 +6,7 @@ import type { Check, Shot } from '../shot';
 const MAX_POINTS = 55;
 /** Standard deviations in levels: barely visible, and as coarse as in a photo by candlelight. */
 const VISIBLE_NOISE = 2;
-const SEVERE_NOISE = 14;
+const SEVERE_NOISE = 13;
 /** Reframing changes the fine energy of the smooth tiles by up to this fraction. */
 const REFRAMING_TOLERANCE = 0.15;
 /** How much other energies rise in noisy copies, as multiples of the rise in the smooth tiles' fine energy. */
@@ -17,7 +17,7 @@ const MAX_TEXTURED_RISE = 2.5;
 const MAX_GROWTH_RATIO = 0.92;
 
 /**
- * The standard deviation of the noise that `shot` has and `other` lacks, or 0. Noise adds the same energy at
+ * The standard deviation of visible noise that `shot` has and `other` lacks, or 0. Noise adds the same energy at
  * every scale and in every tile, whereas better focus adds most at the coarse scale and in textured tiles.
  */
 export function computeAddedNoise(shot: Shot, other: Shot): number {
@@ -33,10 +33,12 @@ export function computeAddedNoise(shot: Shot, other: Shot): number {
     texturedRise < MAX_TEXTURED_RISE * rise &&
     // Resampling also removes only fine energy, but in proportion to each tile's texture.
     computeGrowth('textured') < MAX_GROWTH_RATIO * computeGrowth('smooth');
-  return isNoise ? Math.sqrt(rise / NOISE_GAIN) : 0;
+  // Texture masks noise.
+  const visibility = rise / energy.smooth.fine;
+  return isNoise ? visibility * Math.sqrt(rise / NOISE_GAIN) : 0;
 }
 
 export const checkNoise: Check = (shot, set) => {
   const addedNoise = Math.max(...listSceneFrames(shot, set).map((frame) => computeAddedNoise(shot, frame)));
-  return [{ cause: 'rough', points: MAX_POINTS * ramp(addedNoise, VISIBLE_NOISE, SEVERE_NOISE) }];
+  return [{ cause: 'rough', points: MAX_POINTS * ramp(addedNoise, 0, SEVERE_NOISE) }];
 };

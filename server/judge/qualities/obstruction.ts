@@ -20,6 +20,8 @@ const CHANGED_DISTANCE = 1.1;
 const MAX_REGION_LEVEL = 170;
 /** A region that spans more of the upper half's width than this is the sky. */
 const MAX_UPPER_WIDTH_FRACTION = 0.7;
+/** A region's interior cell pairs over its boundary pairs: about 1 for a line and 2 for a post. */
+const MIN_INTERIOR_PAIR_RATIO = 1.1;
 /** With more of the photo changed, or a larger log brightness ratio, the frames are not comparable. */
 const MAX_CHANGED_FRACTION = 0.45;
 const MAX_LOG_GAIN = 0.25;
@@ -47,6 +49,8 @@ function isObstruction(region: number[], grids: SquareGrid[], otherGrids: Square
   const upperColumns = new Set(region.filter((cell) => cell < side ** 2 / 2).map((cell) => cell % side));
   if (upperColumns.size > MAX_UPPER_WIDTH_FRACTION * side) return false;
   const { boundary, interior } = listCellPairs(region, side);
+  // A strip one cell wide is an edge that is slightly out of alignment.
+  if (interior.length < MIN_INTERIOR_PAIR_RATIO * boundary.length) return false;
   const overlapBoundary = boundary.filter(([, outerCell]) => !Number.isNaN(otherGrids[0][outerCell]));
   const outlineContrast = mean(computeContrasts(grids, overlapBoundary));
   const interiorContrast = median(computeContrasts(grids, interior));
@@ -57,20 +61,26 @@ function isObstruction(region: number[], grids: SquareGrid[], otherGrids: Square
   );
 }
 
+function findChangedCells(grids: SquareGrid[], otherGrids: SquareGrid[], gain: number): number[] {
+  const changedCells: number[] = [];
+  for (let cell = 0; cell < grids[0].length; cell++) {
+    let squaredDistance = 0;
+    for (let channel = 0; channel < grids.length; channel++) {
+      squaredDistance += (Math.sqrt(grids[channel][cell]) - Math.sqrt(gain * otherGrids[channel][cell])) ** 2;
+    }
+    if (squaredDistance > CHANGED_DISTANCE ** 2) changedCells.push(cell);
+  }
+  return changedCells;
+}
+
 /** The fraction of `shot` in which something hides what `other` shows. */
 function computeObstructedFraction(shot: Shot, other: Shot): number {
   const logGain = computeLogGain(shot, other);
   if (Math.abs(logGain) > MAX_LOG_GAIN) return 0;
-  const gain = Math.exp(logGain);
   const grids = shot.scene.colourGrids;
   const otherGrids = other.scene.colourGrids.map((grid) => warpGrid(grid, alignPhotos(shot, other)));
   const cellCount = grids[0].length;
-  const changedCells = [...grids[0].keys()].filter(
-    (cell) =>
-      Math.hypot(
-        ...grids.map((grid, channel) => Math.sqrt(grid[cell]) - Math.sqrt(gain * otherGrids[channel][cell])),
-      ) > CHANGED_DISTANCE,
-  );
+  const changedCells = findChangedCells(grids, otherGrids, Math.exp(logGain));
   if (changedCells.length > MAX_CHANGED_FRACTION * cellCount) return 0;
   const obstructions = findConnectedRegions(changedCells, getGridSide(grids[0])).filter((region) =>
     isObstruction(region, grids, otherGrids),

@@ -2,7 +2,7 @@ import { ramp, sum } from '../../numbers';
 import { listSceneFrames } from '../scene/sameScene';
 import { combineSeverities } from '../scene/severity';
 import { computeBlurDifference, computeFocusWeights, computeLogBlur } from '../scene/subjectFocus';
-import { showsPeople, type Check } from '../shot';
+import type { Check } from '../shot';
 import { computeAddedNoise } from './noise';
 
 const MAX_POINTS = 78;
@@ -14,8 +14,8 @@ const BLURRED_LOG_BLUR = 1.2;
 /** Differences in log blur radius: between equal frames of a burst, and from a clearly shaken frame. */
 const NOISE_DIFFERENCE = 0.03;
 const BLURRED_DIFFERENCE = 1.1;
-/** Halves the severity of a slight difference in photos of people, where the face checks also charge for it. */
-const PEOPLE_EXPONENT = 1.4;
+/** Halves the severity of a slight difference, such as recompression causes. */
+const RELATIVE_EXPONENT = 1.3;
 /** White levels between which JPEG quantisation stops erasing detail. Darker photos only appear blurred. */
 const UNMEASURABLE_WHITE_LEVEL = 30;
 const MEASURABLE_WHITE_LEVEL = 130;
@@ -30,7 +30,7 @@ export const checkSharpness: Check = (shot, set) => {
   const relativeSeverity = ramp(Math.max(...differences), NOISE_DIFFERENCE, BLURRED_DIFFERENCE);
   const severity = combineSeverities(
     ramp(computeLogBlur(shot, weights), SHARP_LOG_BLUR, BLURRED_LOG_BLUR),
-    showsPeople(shot) ? relativeSeverity ** PEOPLE_EXPONENT : relativeSeverity,
+    relativeSeverity ** RELATIVE_EXPONENT,
   );
   const confidence =
     Math.min(1, sum(weights)) *

@@ -1,6 +1,5 @@
 import { Matrix, solve } from 'ml-matrix';
 
-import { dot } from '../../numbers';
 import type { Measurements } from '../../vision/measure';
 import { getGridSide, type SquareGrid } from '../../vision/scene/squareGrid';
 import {
@@ -71,24 +70,31 @@ function refineMapping(grid: SquareGrid, otherGrid: SquareGrid, mapping: Mapping
   const side = getGridSide(grid);
   const frame = normaliseSize(mapping.size);
   const warped = warpGrid(otherGrid, mapping);
-  const [residuals, ...jacobian] = Array.from({ length: 5 }, () => new Float32Array(grid.length));
-  const [byScale, byAngle, byX, byY] = jacobian;
+  // The parameters are log scale, angle, x and y.
+  const derivatives = new Float64Array(4);
+  const gradient = [0, 0, 0, 0];
+  const hessian = Matrix.eye(4, 4, DAMPING).to2DArray();
   for (let row = 1; row < side - 1; row++) {
     for (let column = 1; column < side - 1; column++) {
       const cell = row * side + column;
-      if (Number.isNaN(warped[cell])) continue;
+      const residual = grid[cell] - warped[cell];
+      if (Number.isNaN(residual)) continue;
       const x = ((column + 0.5) / side - 0.5) * frame.width;
       const y = ((row + 0.5) / side - 0.5) * frame.height;
-      byX[cell] = ((grid[cell + 1] - grid[cell - 1]) * side) / (2 * frame.width);
-      byY[cell] = ((grid[cell + side] - grid[cell - side]) * side) / (2 * frame.height);
-      byScale[cell] = byX[cell] * x + byY[cell] * y;
-      byAngle[cell] = byY[cell] * x - byX[cell] * y;
-      residuals[cell] = grid[cell] - warped[cell];
+      const xSlope = ((grid[cell + 1] - grid[cell - 1]) * side) / (2 * frame.width);
+      const ySlope = ((grid[cell + side] - grid[cell - side]) * side) / (2 * frame.height);
+      derivatives[0] = xSlope * x + ySlope * y;
+      derivatives[1] = ySlope * x - xSlope * y;
+      derivatives[2] = xSlope;
+      derivatives[3] = ySlope;
+      for (let first = 0; first < 4; first++) {
+        gradient[first] += derivatives[first] * residual;
+        for (let second = 0; second < 4; second++)
+          hessian[first][second] += derivatives[first] * derivatives[second];
+      }
     }
   }
-  const hessian = new Matrix(jacobian.map((first) => jacobian.map((second) => dot(first, second))));
-  const gradient = Matrix.columnVector(jacobian.map((derivatives) => dot(derivatives, residuals)));
-  const [logScale, angle, x, y] = solve(hessian.add(Matrix.eye(4, 4, DAMPING)), gradient).to1DArray();
+  const [logScale, angle, x, y] = solve(hessian, Matrix.columnVector(gradient)).to1DArray();
   const step = { scale: Math.exp(logScale), angle, x, y };
   return { ...mapping, transform: composeTransforms(mapping.transform, step) };
 }

@@ -43,6 +43,6 @@ export function listCellPairs(region: number[], side: number): Record<'boundary'
   );
   return {
     boundary: pairs.filter(([, neighbour]) => !members.has(neighbour)),
-    interior: pairs.filter(([, neighbour]) => members.has(neighbour)),
+    interior: pairs.filter(([cell, neighbour]) => neighbour !== cell && members.has(neighbour)),
   };
 }

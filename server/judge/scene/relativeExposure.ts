@@ -10,6 +10,7 @@ const GREEN_CHANNEL = 1;
 
 /** The natural logarithm of the level of `photo` over that of `other`, as a median over their overlap. */
 export function computeLogGain(photo: Measurements, other: Measurements, channel = GREEN_CHANNEL): number {
+  if (photo.hash === other.hash) return 0;
   const levels = photo.scene.colourGrids[channel];
   const otherLevels = warpGrid(other.scene.colourGrids[channel], alignPhotos(photo, other));
   // The filter drops cells that are black in both photos, and cells outside the overlap, which are NaN.

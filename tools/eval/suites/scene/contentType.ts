@@ -78,18 +78,18 @@ export const CONTENT_TYPE_SUITE: Suite = {
         ...shareOf(cases.map(({ isCorrect }) => isCorrect)),
         baseline: 'chance 20%',
         target: 0.93,
-        floor: 0.9,
+        floor: 0.93,
       },
       {
         measure: 'Content type without people, sizes swapped',
         ...shareOf(resizedCases.map(({ isCorrect }) => isCorrect)),
         target: 0.93,
-        floor: 0.9,
+        floor: 0.93,
       },
       {
         measure: 'Series of retakes with one content type',
         ...(await measureConsistency(context)),
-        floor: 0.9,
+        floor: 0.93,
       },
       {
         measure: 'Face flaws on landscapes and objects',

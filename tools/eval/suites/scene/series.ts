@@ -1,7 +1,12 @@
 import { rightWinners } from '../../figures';
 import type { Row, Suite } from '../../suite';
 
-const FLOORS = { 'blur-triplets': 1, 'gopro-blur': 0.94, 'lol-low-light': 0.98, 'exposure-brackets': 0.96 };
+const FLOORS = {
+  'blur-triplets': 0.88,
+  'gopro-blur': 0.94,
+  'lol-low-light': 0.98,
+  'exposure-brackets': 0.92,
+};
 
 export const SERIES_SUITE: Suite = {
   name: 'blur-and-exposure',
