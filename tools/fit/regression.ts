@@ -1,11 +1,10 @@
 import { CholeskyDecomposition, Matrix } from 'ml-matrix';
 
-import { dot, mean, sigmoid } from '../../server/numbers';
-import { predictLinear, type LinearModel } from '../../server/vision/scene/linearModel';
+import { dot, mean } from '../../server/numbers';
+import type { LinearModel } from '../../server/vision/scene/linearModel';
 
 export interface Example {
   features: ArrayLike<number>;
-  /** Any number for ridge regression; 0 or 1 for logistic regression. */
   target: number;
   /** Defaults to 1. */
   weight?: number;
@@ -13,9 +12,6 @@ export interface Example {
 
 /** The L2 penalty on the weights of the standardised features: one value for all, or one per feature. */
 type Penalty = number | number[];
-
-/** Newton's method converges within this many iterations on a penalised logistic loss. */
-const NEWTON_ITERATIONS = 10;
 
 /** Returns one column per feature, with zero mean and unit variance, and a last column of ones for the bias. */
 function standardiseFeatures(examples: Example[]) {
@@ -58,22 +54,4 @@ export function fitRidgeRegression(examples: Example[], penalty: Penalty): Linea
   const targets = examples.map(({ target }) => target);
   const weights = examples.map(({ weight = 1 }) => weight);
   return createModel(solveLeastSquares(columns, targets, weights, penalty));
-}
-
-/** The model predicts the logit. Fitted by iteratively reweighted least squares. */
-export function fitLogisticRegression(examples: Example[], penalty: Penalty): LinearModel {
-  const { columns, createModel } = standardiseFeatures(examples);
-  let model = createModel(columns.map(() => 0));
-  for (let iteration = 0; iteration < NEWTON_ITERATIONS; iteration++) {
-    const steps = examples.map(({ features, target, weight = 1 }) => {
-      const logit = predictLinear(model, features);
-      const probability = sigmoid(logit);
-      const variance = Math.max(probability * (1 - probability), 1e-6);
-      return { target: logit + (target - probability) / variance, weight: weight * variance };
-    });
-    const targets = steps.map(({ target }) => target);
-    const weights = steps.map(({ weight }) => weight);
-    model = createModel(solveLeastSquares(columns, targets, weights, penalty));
-  }
-  return model;
 }
