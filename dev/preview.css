@@ -23,3 +23,12 @@ body {
 :dir(rtl) > [style*='text-align: left'] {
   text-align: right !important;
 }
+
+.live-region {
+  position: fixed;
+  top: 0;
+  width: 1px;
+  height: 1px;
+  overflow: hidden;
+  opacity: 0;
+}

@@ -4,6 +4,7 @@ import { beforeEach, expect, jest, test } from '@jest/globals';
 import { File } from 'expo-file-system';
 import { act, fireEvent, renderRouter, screen } from 'expo-router/testing-library';
 import { shareAsync } from 'expo-sharing';
+import { AccessibilityInfo } from 'react-native';
 
 import { resetStores, until } from '../test/phone/app';
 import { addToLibrary, device } from '../test/phone/device';
@@ -88,4 +89,25 @@ test('Picker explains a denied photo permission', async () => {
   await pressButton(english.home.compare);
 
   expect(await screen.findByText(english.picker.deniedTitle, {}, QUERY_OPTIONS)).toBeVisible();
+});
+
+test('a failure is announced to the screen reader', async () => {
+  device.isOnline = false;
+
+  await startComparison();
+
+  await until(() =>
+    expect(AccessibilityInfo.announceForAccessibilityWithOptions).toHaveBeenCalledWith(
+      english.errors.offline,
+      {
+        queue: true,
+      },
+    ),
+  );
+});
+
+test('without a licence provider, Premium says that purchases are unavailable', async () => {
+  await pressButton(/^Free comparisons today/);
+
+  expect(await screen.findByText(english.premium.unavailableTitle, {}, QUERY_OPTIONS)).toBeVisible();
 });

@@ -4,6 +4,7 @@ import type { DeviceServices } from '@/services/types';
 import { fileExtension } from '@/utils/fileExtension';
 
 import { useIsPanelOpen } from '../panel/useIsPanelOpen';
+import { announce } from './announce';
 import { files } from './files';
 import { gallery } from './gallery';
 import { browserGpu } from './gpu';
@@ -36,6 +37,7 @@ export const browserServices: DeviceServices = {
     setAppearance(appearance) {
       document.body.style.colorScheme = appearance === 'system' ? '' : appearance;
     },
+    announce,
     openSettings: async () => useIsPanelOpen.setState(true),
   },
 };

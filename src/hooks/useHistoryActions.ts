@@ -1,12 +1,13 @@
 import { useTranslation } from 'react-i18next';
 
-import { announce, confirm, toast, toastFailure } from '@/components/ui';
+import { confirm, showToast, toastFailure, useAnnounce } from '@/components/ui';
 
 import { useHistory } from './useHistory';
 
-/** Changes to the history as the user makes them: asked about first, and with the outcome told. */
+/** The actions of `useHistory`, with confirmation dialogs and success or failure feedback. */
 export function useHistoryActions() {
   const { t } = useTranslation();
+  const announce = useAnnounce();
   const { ids, ...history } = useHistory();
   const showFailure = toastFailure(t('common.notSaved'));
 
@@ -16,18 +17,19 @@ export function useHistoryActions() {
     remove: (id: string) => history.remove(id).then(() => announce(t('history.deleted')), showFailure),
 
     async clear() {
-      const isSure = await confirm({
+      const isConfirmed = await confirm({
         title: t('history.clearTitle'),
         message: t('history.clearMessage'),
         confirmLabel: t('history.clearAll'),
         destructive: true,
       });
-      if (isSure) await history.clear().then(() => toast(t('history.cleared'), 'success'), showFailure);
+      if (isConfirmed)
+        await history.clear().then(() => showToast(t('history.cleared'), 'success'), showFailure);
     },
 
     async setLimit(limit: number) {
       const count = ids.length - limit;
-      const isSure =
+      const isConfirmed =
         count <= 0 ||
         (await confirm({
           title: t('settings.pruneTitle'),
@@ -35,7 +37,7 @@ export function useHistoryActions() {
           confirmLabel: t('history.delete'),
           destructive: true,
         }));
-      if (isSure) await history.setLimit(limit).catch(showFailure);
+      if (isConfirmed) await history.setLimit(limit).catch(showFailure);
     },
   };
 }

@@ -2,7 +2,7 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { create } from 'zustand';
 
-import { announce, useHaptics } from '@/components/ui';
+import { useAnnounce, useHaptics } from '@/components/ui';
 import { parseEmail } from '@/utils/parseEmail';
 import { logFailure } from '@/utils/logFailure';
 
@@ -57,6 +57,7 @@ export function useLicenseForm() {
   const { t } = useTranslation();
   const { activate } = usePremium();
   const haptics = useHaptics();
+  const announce = useAnnounce();
   return useOneFieldForm('key', t('common.notSaved'), async (text) => {
     if (text.trim() === '') return t('premium.keyErrors.empty');
     const outcome = await activate(text);

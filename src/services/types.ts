@@ -91,6 +91,8 @@ export interface System {
   setDirection(direction: 'ltr' | 'rtl'): Promise<void>;
   /** Applies the colour scheme to system UI, such as the keyboard, the picker and the share sheet. */
   setAppearance(appearance: Appearance): void;
+  /** Queues `text` for the screen reader, after its current speech. */
+  announce(text: string): void;
   openSettings(): Promise<void>;
 }
 

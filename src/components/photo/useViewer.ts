@@ -3,7 +3,7 @@ import { router } from 'expo-router';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { announce, useHaptics } from '@/components/ui';
+import { useAnnounce, useHaptics } from '@/components/ui';
 import { getBaseline } from '@/services/evidence/baseline';
 import { findSubject, getFlawBoxes } from '@/services/evidence/regions';
 import type { ComparedPhoto } from '@/types';
@@ -15,6 +15,7 @@ import { useZoom } from './useZoom';
 export function useViewer(photos: ComparedPhoto[], photo: ComparedPhoto, initialPerson?: number) {
   const { t } = useTranslation();
   const haptics = useHaptics();
+  const announce = useAnnounce();
   const initialSubject = initialPerson === undefined ? undefined : findSubject(photo, initialPerson);
   const zoomState = useZoom(photo, initialSubject?.box);
   const [isFlipped, setIsFlipped] = useState(false);

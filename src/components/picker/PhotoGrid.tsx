@@ -3,7 +3,7 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ActivityIndicator, View } from 'react-native';
 
-import { announce, Button, Icon, Tappable } from '@/components/ui';
+import { Button, Icon, Tappable, useAnnounce } from '@/components/ui';
 import { useColumns } from '@/hooks/useColumns';
 import { useSelection } from '@/hooks/useSelection';
 import { radius, space, themedStyles, useTheme } from '@/theme';
@@ -20,6 +20,7 @@ const MAX_TWO_COLUMN_PHOTOS = 4;
 export function PhotoGrid({ isPicking, onAdd }: { isPicking: boolean; onAdd: () => void }) {
   const styles = useStyles();
   const { t } = useTranslation();
+  const announce = useAnnounce();
   const { colors } = useTheme();
   const { photos, limit, move, remove } = useSelection();
   const [openId, setOpenId] = useState<string>();

@@ -3,13 +3,12 @@ import { useState, type ReactNode } from 'react';
 import { useLocale } from '@/i18n';
 import { themedStyles } from '@/theme';
 
-import { LiveRegion } from './announce';
 import { ConfirmHost } from './confirm';
 import { DirectedView } from './DirectedView';
 import { AppWidthContext } from './Overlay';
 import { ToastHost } from './toast';
 
-/** Sets the layout direction for all screens, and hosts the toast, the confirmation dialog and the live region. */
+/** Sets the layout direction for all screens, and hosts the toast and the confirmation dialog. */
 export function Root({ children }: { children: ReactNode }) {
   const styles = useStyles();
   const { direction, language } = useLocale();
@@ -27,7 +26,6 @@ export function Root({ children }: { children: ReactNode }) {
         {children}
         <ToastHost />
         <ConfirmHost />
-        <LiveRegion />
       </DirectedView>
     </AppWidthContext>
   );

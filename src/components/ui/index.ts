@@ -1,4 +1,4 @@
-export { announce, useAnnouncement } from './announce';
+export { useAnnounce, useAnnouncement } from './announce';
 export { Appear } from './Appear';
 export { BottomFade } from './BottomFade';
 export { Button } from './Button';
@@ -28,6 +28,6 @@ export { Tappable } from './Tappable';
 export { Text } from './Text';
 export { TextField } from './TextField';
 export { Thumbnail } from './Thumbnail';
-export { toast, toastFailure } from './toast';
+export { showToast, toastFailure } from './toast';
 export { useHaptics } from './useHaptics';
 export { VerdictChip } from './VerdictChip';

@@ -5,7 +5,7 @@ import { create } from 'zustand';
 
 import { radius, size, space, themedStyles, useTheme } from '@/theme';
 
-import { announce } from './announce';
+import { useAnnounce } from './announce';
 import { Appear } from './Appear';
 import { Icon } from './Icon';
 import { Text } from './Text';
@@ -14,14 +14,13 @@ const ICONS = { info: 'information-circle', success: 'checkmark-circle', error: 
 type Kind = keyof typeof ICONS;
 
 /** Material's shortest time for a snackbar. */
-const SHOWN_MS = 4000;
+const TOAST_DURATION_MS = 4000;
 
-const useToast = create<{ shown?: { message: string; kind: Kind } }>(() => ({}));
+const useToast = create<{ activeToast?: { message: string; kind: Kind } }>(() => ({}));
 
-/** Shows and announces one short line, over whichever screen comes next. */
-export function toast(message: string, kind: Kind = 'info'): void {
-  useToast.setState({ shown: { message, kind } });
-  announce(message);
+/** Shows and announces `message`. The toast stays visible across navigation. */
+export function showToast(message: string, kind: Kind = 'info'): void {
+  useToast.setState({ activeToast: { message, kind } });
 }
 
 /** A `catch` handler for an action that the user asked for. */
@@ -29,27 +28,29 @@ export const toastFailure =
   (message: string) =>
   (error: unknown): undefined => {
     console.warn(message, error);
-    toast(message, 'error');
+    showToast(message, 'error');
   };
 
 export function ToastHost() {
   const styles = useStyles();
   const { colors } = useTheme();
   const insets = useSafeAreaInsets();
-  const { shown } = useToast();
+  const announce = useAnnounce();
+  const { activeToast } = useToast();
   useEffect(() => {
-    if (!shown) return undefined;
-    const timer = setTimeout(() => useToast.setState({ shown: undefined }), SHOWN_MS);
+    if (!activeToast) return undefined;
+    announce(activeToast.message);
+    const timer = setTimeout(() => useToast.setState({ activeToast: undefined }), TOAST_DURATION_MS);
     return () => clearTimeout(timer);
-  }, [shown]);
-  if (!shown) return null;
+  }, [announce, activeToast]);
+  if (!activeToast) return null;
 
   return (
-    <Appear key={shown.message} style={[styles.place, { top: insets.top + size.header }]}>
+    <Appear key={activeToast.message} style={[styles.container, { top: insets.top + size.header }]}>
       <View testID="toast" style={styles.toast}>
-        <Icon name={ICONS[shown.kind]} size={20} color={colors.page} />
+        <Icon name={ICONS[activeToast.kind]} size={20} color={colors.page} />
         <Text variant="small" weight="medium" color={colors.page} style={styles.message}>
-          {shown.message}
+          {activeToast.message}
         </Text>
       </View>
     </Appear>
@@ -57,7 +58,7 @@ export function ToastHost() {
 }
 
 const useStyles = themedStyles(({ colors, shadows }) => ({
-  place: {
+  container: {
     position: 'absolute',
     start: size.pageMargin,
     end: size.pageMargin,

@@ -1,7 +1,7 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { reloadAppAsync } from 'expo';
 import { openSettings } from 'expo-linking';
-import { Appearance, I18nManager } from 'react-native';
+import { AccessibilityInfo, Appearance, I18nManager } from 'react-native';
 
 import type { System } from '../types';
 
@@ -22,5 +22,6 @@ export const system: System = {
   },
   setAppearance: (appearance) =>
     Appearance.setColorScheme(appearance === 'system' ? 'unspecified' : appearance),
+  announce: (text) => AccessibilityInfo.announceForAccessibilityWithOptions(text, { queue: true }),
   openSettings,
 };

@@ -22,9 +22,9 @@ export class App {
     return this.page.getByRole('heading', { name, exact: true });
   }
 
-  /** Text in sight: not that of the screens underneath, nor its copy for screen readers. */
+  /** Matches visible text only, which excludes hidden screens and the live region. */
   text(text: string | RegExp): Locator {
-    return this.page.getByText(text).and(this.page.locator(':visible:not([data-testid=announcement] *)'));
+    return this.page.getByText(text).and(this.page.locator(':visible:not([data-testid=announcement])'));
   }
 
   /** The card or row of one rank on Results. */
