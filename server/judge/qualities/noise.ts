@@ -13,8 +13,8 @@ const REFRAMING_TOLERANCE = 0.15;
 const MAX_SMOOTH_RISE = 1.2;
 const MIN_TEXTURED_RISE = 0.5;
 const MAX_TEXTURED_RISE = 2.5;
-/** In noisy copies, the textured tiles' fine energy grows by less than this fraction of the smooth tiles' factor. */
-const MAX_GROWTH_RATIO = 0.92;
+/** In noisy copies, the textured tiles' fine energy grows by less than this power of the smooth tiles' factor. */
+const MAX_GROWTH_EXPONENT = 0.8;
 
 /**
  * The standard deviation of visible noise that `shot` has and `other` lacks, or 0. Noise adds the same energy at
@@ -31,8 +31,8 @@ export function computeAddedNoise(shot: Shot, other: Shot): number {
     energy.smooth.coarse - otherEnergy.smooth.coarse < MAX_SMOOTH_RISE * rise &&
     texturedRise > MIN_TEXTURED_RISE * rise &&
     texturedRise < MAX_TEXTURED_RISE * rise &&
-    // Resampling also removes only fine energy, but in proportion to each tile's texture.
-    computeGrowth('textured') < MAX_GROWTH_RATIO * computeGrowth('smooth');
+    // Blurring a uniform fine texture also passes the tests above, but changes every tile by the same factor.
+    computeGrowth('textured') < computeGrowth('smooth') ** MAX_GROWTH_EXPONENT;
   // Texture masks noise.
   const visibility = rise / energy.smooth.fine;
   return isNoise ? visibility * Math.sqrt(rise / NOISE_GAIN) : 0;

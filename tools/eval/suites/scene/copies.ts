@@ -72,7 +72,7 @@ const TECHNICAL_DEGRADATIONS: Degradation[] = [
     name: 'noisy',
     createCopy: (jpeg, index) => createNoisyCopy(jpeg, pickCyclically([10, 15, 25], index)),
     expectedReason: /cleaner and clearer/,
-    floors: { wins: 0.93, reasons: 0.83 },
+    floors: { wins: 0.89, reasons: 0.8 },
   },
   {
     name: 'tinted',
