@@ -19,19 +19,26 @@ export function dot(a: ArrayLike<number>, b: ArrayLike<number>): number {
   return total;
 }
 
+/** `dot` for hot loops. V8 runs it several times faster, because it only ever receives one array type. */
+export function computeFloat32Dot(first: Float32Array, second: Float32Array): number {
+  let total = 0;
+  for (let index = 0; index < first.length; index++) total += first[index] * second[index];
+  return total;
+}
+
 /** 0 for no values. */
 export const mean = (values: ArrayLike<number>): number => values.length && sum(values) / values.length;
 
-/** The value that `share` (0–1) of the values lie below. 0 for no values. */
-export function quantile(values: ArrayLike<number>, share: number): number {
+/** Returns the linearly interpolated quantile of `values` at `fraction` (0–1), or 0 if `values` is empty. */
+export function computeQuantile(values: ArrayLike<number>, fraction: number): number {
   if (values.length === 0) return 0;
-  const sorted = Float64Array.from(values).sort();
-  const place = share * (sorted.length - 1);
-  const below = Math.floor(place);
-  return sorted[below] + (sorted[Math.ceil(place)] - sorted[below]) * (place - below);
+  const sorted = new Float64Array(values).sort();
+  const index = fraction * (sorted.length - 1);
+  const lowerIndex = Math.floor(index);
+  return sorted[lowerIndex] + (sorted[Math.ceil(index)] - sorted[lowerIndex]) * (index - lowerIndex);
 }
 
-export const median = (values: ArrayLike<number>): number => quantile(values, 0.5);
+export const median = (values: ArrayLike<number>): number => computeQuantile(values, 0.5);
 
 /** The first item with the highest value. */
 export function maxBy<T>(items: readonly T[], value: (item: T) => number): T | undefined {

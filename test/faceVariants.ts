@@ -3,7 +3,7 @@ import sharp, { type Sharp } from 'sharp';
 import { boxAround, centre, distance, type Box, type Size } from '../server/geometry';
 import type { Face } from '../server/vision/faces';
 import { decodePhoto } from '../server/vision/image';
-import { cutWindow } from '../server/vision/window';
+import { resampleWindow } from '../server/vision/window';
 import { asCopy } from './photos';
 
 /** Draws the ellipse inside `box` from `overlay` on `photo`, with a feathered edge. Both images have `size`. */
@@ -51,7 +51,7 @@ export async function createMouthComposite(target: FaceInPhoto, source: FaceInPh
     height: scale * height,
     angle,
   };
-  const { rgb } = cutWindow(await decodePhoto(source.jpeg), window, { width, height });
+  const { rgb } = resampleWindow(await decodePhoto(source.jpeg), window, { width, height });
   const alignedSource = sharp(rgb, { raw: { width, height, channels: 3 } });
   const mouthBox = boxAround(mouth, 1.8 * distance(...eyes), 1.1 * distance(...eyes));
   return blendEllipse(target.jpeg, alignedSource, { width, height }, mouthBox);

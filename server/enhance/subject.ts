@@ -1,8 +1,8 @@
 import { boundsOf, boxAround, centre, intersection } from '../geometry';
-import { median, quantile, ramp } from '../numbers';
+import { median, computeQuantile, ramp } from '../numbers';
 import type { Face } from '../vision/faces';
 import type { Image, Pixels } from '../vision/image';
-import { cutWindow } from '../vision/window';
+import { resampleWindow } from '../vision/window';
 import { CHANNELS, computeLuma } from './colour';
 import { findQuantile } from './histogram';
 import type { Statistics } from './statistics';
@@ -35,7 +35,7 @@ const MIN_SCENE_LEVEL = 180;
 /** The median colour of a strip across the nose and cheeks, which hair and beards do not cover. */
 function measureSkinColour(photo: Pixels, { box, head }: Face): Uint8Array {
   const strip = { centre: centre(box), width: box.width * 0.55, height: box.height * 0.2 };
-  const { rgb } = cutWindow(
+  const { rgb } = resampleWindow(
     photo,
     { ...strip, angle: (head.roll * Math.PI) / 180 },
     { width: 16, height: 6 },
@@ -74,7 +74,7 @@ export function measureSubject(photo: Image, face: Face, { lumaHistogram }: Stat
   // A small or turned face shows weaker highlights than it has.
   const visibilityCompensation =
     1 + 0.2 * ramp(face.box.width, 160, 40) + 0.12 * ramp(Math.abs(face.head.yaw), 15, 35);
-  const specularLevel = Math.max(quantile(featureLuma, 0.997), diffuseLevel) * visibilityCompensation;
+  const specularLevel = Math.max(computeQuantile(featureLuma, 0.997), diffuseLevel) * visibilityCompensation;
 
   // The specular estimate detects shade on pale skin, and the diffuse estimate on dark skin.
   const specularReading = specularLevel + SPECULAR_WEIGHT * (specularLevel - median(featureLuma));

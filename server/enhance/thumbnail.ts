@@ -1,5 +1,5 @@
 import type { Pixels } from '../vision/image';
-import { cutWindow } from '../vision/window';
+import { resampleWindow } from '../vision/window';
 
 /** Side of the thumbnail that the cast and exposure features read. JPEG noise averages out at this size. */
 export const FEATURE_THUMBNAIL_SIDE = 96;
@@ -8,5 +8,5 @@ export const FEATURE_THUMBNAIL_SIDE = 96;
 export function createThumbnail(photo: Pixels, side: number): Pixels {
   const { width, height } = photo;
   const frame = { centre: { x: width / 2, y: height / 2 }, width, height };
-  return cutWindow(photo, frame, { width: side, height: side });
+  return resampleWindow(photo, frame, { width: side, height: side });
 }

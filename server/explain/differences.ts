@@ -53,3 +53,10 @@ export function shortfalls(photo: Judgement, rival: Judgement): Difference[] {
     })
     .sort((a, b) => b.cost * priority(b.cause) - a.cost * priority(a.cause));
 }
+
+/** The smallest advantage, in overall score points, that is visible in the photos. */
+const MIN_VISIBLE_ADVANTAGE = 2;
+
+/** Returns the largest visible advantage of `photo` over `other`, if it has one. */
+export const findVisibleAdvantage = (photo: Judgement, other: Judgement): Difference | undefined =>
+  shortfalls(other, photo).find(({ cost }) => cost >= MIN_VISIBLE_ADVANTAGE);

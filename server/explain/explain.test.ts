@@ -127,6 +127,21 @@ test('the winner is not praised for eyes that are shut too, or unseen', () => {
   assert.deepEqual(shaded.notes, ['The eyes couldn’t be checked in this shot.']);
 });
 
+test('a winner with a missing subject is not said to have everyone’s eyes open', () => {
+  const winner = createJudgement([], { subjectCount: 2, missing: [3] });
+  const [, loserReason] = reasons(winner, createJudgement([['eyes_shut', 60, 1]], { subjectCount: 3 }));
+  assert.equal(loserReason, 'The person on the left is blinking.');
+});
+
+test('the winner is not praised for a topic on which the runner-up is visibly better', () => {
+  const [winnerReason] = reasons(
+    createJudgement([['soft', 15]]),
+    createJudgement([['weak_smile', 15, 1]]),
+    createJudgement([['blurred', 78]]),
+  );
+  assert.equal(winnerReason, 'The warmer expression makes this the one.');
+});
+
 test('a landscape is not said to smile', () => {
   assert.equal(
     reasons(createJudgement([], { subjectCount: 0 }), createJudgement([['weak_smile', 30, 1]]))[1],

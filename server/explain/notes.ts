@@ -1,13 +1,10 @@
 import type { Judgement } from '../judge';
 import { CAUSES, type Cause } from '../judge/causes';
 import { showsPeople } from '../judge/shot';
-import { shortfalls } from './differences';
+import { findVisibleAdvantage } from './differences';
 import { sayableFindings } from './sayable';
 import type { Say } from './sentences';
 import { getGroupVariants, getSubjectVariants } from './variants';
-
-/** Smallest advantage over the winner, in overall score points, that is visible in the photos. */
-const MIN_ADVANTAGE_POINTS = 2;
 
 /** Beyond this score gap to the winner, an advantage usually comes from blur or darkness hiding a fault. */
 const MAX_ADVANTAGE_SCORE_GAP = 15;
@@ -28,8 +25,7 @@ export function buildNotes(
 
   const isComparable =
     shot.contentType === winner.shot.contentType && winner.score - photo.score <= MAX_ADVANTAGE_SCORE_GAP;
-  const advantage =
-    isComparable && shortfalls(winner, photo).find(({ cost }) => cost >= MIN_ADVANTAGE_POINTS);
+  const advantage = isComparable && findVisibleAdvantage(photo, winner);
   if (advantage) notes.push(translate(`beatsWinner.${advantage.topic}`, getGroupVariants(photo)));
 
   if (showsPeople(shot) && shot.people.subjects.some(({ eyes }) => eyes === 'unknown')) {

@@ -4,7 +4,7 @@ import type { Judgement } from '../judge';
 import { CAUSES, type Cause } from '../judge/causes';
 import { showsPeople } from '../judge/shot';
 import { maxBy, sum } from '../numbers';
-import { shortfalls } from './differences';
+import { findVisibleAdvantage, shortfalls } from './differences';
 import { canPraiseTopic } from './sayable';
 import type { Say } from './sentences';
 import { getGroupVariants, getSubjectVariants } from './variants';
@@ -20,11 +20,12 @@ const isClose = (winner: Judgement, other: Judgement) => winner.score - other.sc
 /** Names the topic on which the other photos lost the most points, weighting higher ranks more. */
 export function buildWinnerReason([winner, ...losers]: Judgement[], translate: Say): Reason {
   if (losers[0].unmetRequirement && !winner.unmetRequirement) return { text: translate('won.purpose') };
+  const runnerUpTopic = findVisibleAdvantage(losers[0], winner)?.topic;
   const advantages = losers
     .flatMap((loser) =>
       shortfalls(loser, winner).map(({ topic, cost }) => ({ topic, weight: cost / (loser.rank - 1) })),
     )
-    .filter(({ topic }) => canPraiseTopic(winner, topic));
+    .filter(({ topic }) => topic !== runnerUpTopic && canPraiseTopic(winner, topic));
   const largestAdvantage = maxBy(advantages, ({ topic }) =>
     sum(advantages.filter((advantage) => advantage.topic === topic).map(({ weight }) => weight)),
   );

@@ -14,6 +14,9 @@ export const sayableFindings = (photo: Judgement): WeighedFinding[] =>
 /** True when `topic` could be measured in the photo and has no flaw. */
 export function canPraiseTopic({ findings, shot }: Judgement, topic: Topic): boolean {
   const needsOpenEyes = topic === 'eyes' || topic === 'gaze';
-  if (needsOpenEyes && shot.people.subjects.some(({ eyes }) => eyes !== 'open')) return false;
+  const { subjects, missing } = shot.people;
+  const areAllEyesOpen =
+    subjects.length > 0 && missing.length === 0 && subjects.every(({ eyes }) => eyes === 'open');
+  if (needsOpenEyes && !areAllEyesOpen) return false;
   return !findings.some(({ cause }) => CAUSES[cause].flaw && CAUSES[cause].topic === topic);
 }

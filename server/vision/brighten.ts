@@ -6,8 +6,8 @@ const BRIGHT_SHARE = 0.02;
 /** More gain than this shows only noise. */
 const MAX_GAIN = 8;
 
-/** A copy with every level multiplied by `gain`. */
-export function amplify({ width, height, rgb }: Pixels, gain: number): Pixels {
+/** Returns a copy of the pixels with every level multiplied by `gain`. */
+function applyGain({ width, height, rgb }: Pixels, gain: number): Pixels {
   const curve = Uint8ClampedArray.from({ length: 256 }, (_, level) => level * gain);
   const amplified = new Uint8Array(rgb.length);
   for (let i = 0; i < rgb.length; i++) amplified[i] = curve[rgb[i]];
@@ -32,5 +32,5 @@ export function brighten(pixels: Pixels, margin = 0): Pixels {
   for (let above = counts[level]; level > 1 && above < metered * BRIGHT_SHARE; above += counts[level]) {
     level--;
   }
-  return level >= BRIGHT_LEVEL ? pixels : amplify(pixels, Math.min(MAX_GAIN, BRIGHT_LEVEL / level));
+  return level >= BRIGHT_LEVEL ? pixels : applyGain(pixels, Math.min(MAX_GAIN, BRIGHT_LEVEL / level));
 }

@@ -1,4 +1,5 @@
 import type { Size } from '../geometry';
+import { memoizeByIdentity } from '../memoize';
 import type { Pixels } from './image';
 
 /**
@@ -55,12 +56,11 @@ function downsamplePixels({ values: input, ...inputSize }: PackedPixels): Packed
   return { width, height, values };
 }
 
-const pyramids = new WeakMap<Pixels, PackedPixels[]>();
+const getPyramid = memoizeByIdentity<Pixels, PackedPixels[]>(() => []);
 
 /** Returns `source` downsampled by 2 ** `level`. Levels are cached until `source` is garbage-collected. */
 export function getPyramidLevel(source: Pixels, level: number): PackedPixels {
-  const pyramid = pyramids.get(source) ?? [];
-  pyramids.set(source, pyramid);
+  const pyramid = getPyramid(source);
   while (pyramid.length <= level) {
     const previous = pyramid.at(-1);
     const next = previous ? downsamplePixels(previous) : packPixels(source);

@@ -79,7 +79,7 @@ function sampleRow(source: PackedPixels, start: Point, step: Point, output: Uint
 }
 
 /** Resamples `window` of `source` to `size`, bilinearly. Pixels outside `source` are black. */
-export function cutWindow(source: Pixels, window: Window, size: Size): Pixels {
+export function resampleWindow(source: Pixels, window: Window, size: Size): Pixels {
   // A step of 2 px or more would alias fine texture, so such windows are sampled from a smaller pyramid level.
   const downscale = Math.min(
     window.width / size.width,

@@ -1,4 +1,5 @@
 import { centre, distance, overlap, type Box } from '../../geometry';
+import { memoizeByIdentity } from '../../memoize';
 import { median } from '../../numbers';
 import type { Skeleton } from '../../vision/bodies';
 import type { Face } from '../../vision/faces';
@@ -53,7 +54,7 @@ function listFacelessSkeletons(shot: Shot): Skeleton[] {
   );
 }
 
-export function listBodySubjects(shot: Shot): BodySubject[] {
+export const listBodySubjects = memoizeByIdentity((shot: Shot): readonly BodySubject[] => {
   const { subjects, missing } = shot.people;
   const facelessSkeletons = listFacelessSkeletons(shot);
   const facelessPerson = facelessSkeletons.length === 1 && missing.length === 1 ? missing[0] : undefined;
@@ -66,7 +67,7 @@ export function listBodySubjects(shot: Shot): BodySubject[] {
     })),
     ...facelessSkeletons.map((skeleton) => ({ head: skeleton.head, person: facelessPerson, skeleton })),
   ];
-}
+});
 
 /** The same person in `frame`: by identity where both have one, otherwise by position. */
 export const findSameSubject = (subject: BodySubject, frame: Shot): BodySubject | undefined =>

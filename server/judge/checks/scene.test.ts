@@ -92,6 +92,11 @@ describe('exposure', () => {
     assert.equal(getPoints(['underexposed'], darker, createShot({ exposure: { shadowDepth: 0.4 } })), 0);
   });
 
+  test('a brighter frame with washed-out midtones is overexposed even without clipping', () => {
+    const exposure = { lumaPercentiles: { 1: 60, 10: 150, 50: 225, 90: 240, 99: 245 } };
+    assert.ok(getPoints(['overexposed'], createShot({ view: { gain: 1.6 }, exposure }), createShot()) > 15);
+  });
+
   test('a brighter frame that clips is overexposed', () => {
     const exposure = { shadowDepth: 0.1, clippedFraction: 0.3, channelClippedFraction: 0.4 };
     assert.ok(getPoints(['overexposed'], createShot({ view: { gain: 1.6 }, exposure }), createShot()) > 30);

@@ -2,6 +2,7 @@ import { centre } from '../../geometry';
 import { mean } from '../../numbers';
 import { isRealPerson } from './depictions';
 import { assessEyes } from './eyeState';
+import { isUnconfirmedDetection } from './falseDetections';
 import { matchFaces } from './match';
 import { findMissingTracks, isAtMissingPosition } from './missing';
 import { selectSubjectTracks } from './subjects';
@@ -13,7 +14,9 @@ const computeMeanX = (track: Track) => mean(track.map(({ face, photo }) => centr
 
 /** Returns who is in each of `photos`. Subjects are numbered from left to right by their mean position. */
 export function identifyPeople(photos: HintedPhoto[]): PhotoPeople[] {
-  const tracks = matchFaces(photos).filter(isRealPerson);
+  const tracks = matchFaces(photos).filter(
+    (track) => isRealPerson(track) && !isUnconfirmedDetection(track, photos),
+  );
   const subjectTracks = selectSubjectTracks(tracks, photos).sort((a, b) => computeMeanX(a) - computeMeanX(b));
   const getPersonNumber = (track: Track) => subjectTracks.indexOf(track) + 1;
 

@@ -1,5 +1,5 @@
 import { centre, distance } from '../../geometry';
-import { clamp, dot, mean, ramp } from '../../numbers';
+import { clamp, computeFloat32Dot, mean, ramp } from '../../numbers';
 import type { Face } from '../../vision/faces';
 import type { Appearance, FaceProportions, Rgb } from '../../vision/faces/appearance';
 import { isSameScene } from '../scene/sameScene';
@@ -100,7 +100,10 @@ function compareFaces(first: Face, second: Face, cues: Cues) {
 
   const [appearance, other] = [first.appearance, second.appearance];
   const logOdds =
-    toLogOdds(1 - dot(appearance.gradients, other.gradients) - expectedGradientDistance, cues.gradients) +
+    toLogOdds(
+      1 - computeFloat32Dot(appearance.gradients, other.gradients) - expectedGradientDistance,
+      cues.gradients,
+    ) +
     toLogOdds(computeProportionDistance(appearance.proportions, other.proportions), cues.proportions) *
       detail +
     toLogOdds(computeColourDistance(appearance.skinColour, other.skinColour), cues.skin);

@@ -1,6 +1,8 @@
 import { Matrix, solve } from 'ml-matrix';
 
+import { memoizeByIdentity, memoizeByPair } from '../../memoize';
 import type { Measurements } from '../../vision/measure';
+import type { SceneMeasurements } from '../../vision/scene';
 import { getGridSide, type SquareGrid } from '../../vision/scene/squareGrid';
 import {
   composeTransforms,
@@ -132,11 +134,15 @@ function computeAlignment(photo: Measurements, other: Measurements) {
   };
 }
 
-/** Many checks align the same pair. Entries are keyed by `scene` and are released with the request. */
-const alignmentCache = new WeakMap<object, WeakMap<object, ReturnType<typeof computeAlignment>>>();
+type Registration = ReturnType<typeof computeAlignment>;
+
+/** Keyed by `scene`, which every judging stage's copy of a photo shares. Entries are released with the request. */
+const getRegistrations = memoizeByIdentity<SceneMeasurements, Map<SceneMeasurements, Registration>>(
+  () => new Map(),
+);
 
 /** Registers `other` to `photo`. Swapping the arguments gives the inverse transform and the same correlation. */
-export function alignPhotos(photo: Measurements, other: Measurements): Alignment {
+export const alignPhotos = memoizeByPair((photo: Measurements, other: Measurements): Alignment => {
   const sizes = { size: photo, otherSize: other };
   if (photo.hash === other.hash)
     return { ...sizes, transform: IDENTITY_TRANSFORM, correlation: 1, fineCorrelation: 1 };
@@ -144,8 +150,8 @@ export function alignPhotos(photo: Measurements, other: Measurements): Alignment
     const inverse = alignPhotos(other, photo);
     return { ...inverse, ...sizes, transform: invertTransform(inverse.transform) };
   }
-  const alignments = alignmentCache.get(photo.scene) ?? new WeakMap();
-  const alignment = alignments.get(other.scene) ?? computeAlignment(photo, other);
-  alignmentCache.set(photo.scene, alignments.set(other.scene, alignment));
-  return { ...sizes, ...alignment };
-}
+  const registrations = getRegistrations(photo.scene);
+  const registration = registrations.get(other.scene) ?? computeAlignment(photo, other);
+  registrations.set(other.scene, registration);
+  return { ...sizes, ...registration };
+});

@@ -1,4 +1,4 @@
-import { maxBy, median } from '../../numbers';
+import { maxBy, median, ramp } from '../../numbers';
 import type { Measurements } from '../../vision/measure';
 import { alignPhotos } from './alignment';
 import { listSceneFrames } from './sameScene';
@@ -22,8 +22,17 @@ export function computeLogGain(photo: Measurements, other: Measurements, channel
 
 /** Ordinary photos have a black level below this fraction of their white level. */
 const MAX_BLACK_RATIO = 0.28;
-/** With these, about 95% of well-rated photos have less error than their darkened and brightened copies. */
-const ERROR_WEIGHTS = { headroom: 0.8, shadows: 1.5, crushedShadows: 2, clipping: 1.6, liftedBlacks: 12 };
+/** The median luma over the white level: of a bright ordinary photo, and of one with no midtones left. */
+const WASHED_OUT_MEDIAN_RANGE = [0.7, 0.95] as const;
+/** Chosen so that well-rated photos have less error than their darkened and brightened copies. */
+const ERROR_WEIGHTS = {
+  headroom: 0.8,
+  shadows: 1.5,
+  crushedShadows: 2,
+  clipping: 1.6,
+  liftedBlacks: 12,
+  washedOutMidtones: 0.5,
+};
 
 /** Comparable only between frames of one scene, because dark or white subjects raise it too. */
 export function computeExposureError({ scene: { exposure } }: Measurements): number {
@@ -34,7 +43,9 @@ export function computeExposureError({ scene: { exposure } }: Measurements): num
     ERROR_WEIGHTS.shadows * exposure.shadowDepth +
     ERROR_WEIGHTS.crushedShadows * exposure.crushedDepth +
     ERROR_WEIGHTS.clipping * (exposure.clippedFraction + exposure.channelClippedFraction) +
-    ERROR_WEIGHTS.liftedBlacks * Math.max(0, blackRatio - MAX_BLACK_RATIO)
+    ERROR_WEIGHTS.liftedBlacks * Math.max(0, blackRatio - MAX_BLACK_RATIO) +
+    ERROR_WEIGHTS.washedOutMidtones *
+      ramp(exposure.lumaPercentiles[50] / whiteLevel, ...WASHED_OUT_MEDIAN_RANGE)
   );
 }
 

@@ -1,5 +1,5 @@
 import { boundsOf, centre, corners, distance, type Box, type Point } from '../../geometry';
-import { mean, quantile, ramp, sum } from '../../numbers';
+import { mean, computeQuantile, ramp, sum } from '../../numbers';
 import type { DetectedObject } from '../scene';
 import type { Backdrop } from './body';
 import type { Patch } from './patches';
@@ -79,7 +79,7 @@ export function measureBackdrop(
   if (rated.length === 0) return null;
 
   const values = rated.map(({ busyness }) => busyness);
-  const busy = quantile(values, 0.9);
+  const busy = computeQuantile(values, 0.9);
   const busiest = rated.filter(({ busyness }) => busyness >= busy);
   const things = objects.filter(
     ({ kind, box }) => kind !== 'person' && silhouette(centre(box).x, centre(box).y) <= ON_PERSON,

@@ -3,7 +3,7 @@ import { HAND } from '../../models/specs/bodies';
 import { clamp, degrees, dot } from '../../numbers';
 import type { Pixels } from '../image';
 import { loadModel } from '../model';
-import { cutWindow, toPhoto } from '../window';
+import { resampleWindow, toPhoto } from '../window';
 import type { Hand } from './body';
 
 const model = await loadModel(HAND);
@@ -23,7 +23,7 @@ export interface HandWindow {
 
 export async function readHand(photo: Pixels, { centre, side, heading }: HandWindow): Promise<Hand> {
   const window = { centre, width: side, height: side, angle: heading + Math.PI / 2 };
-  const { points: flat, presence, shape } = await model.run(cutWindow(photo, window, SIZE));
+  const { points: flat, presence, shape } = await model.run(resampleWindow(photo, window, SIZE));
   const place = toPhoto(window, SIZE);
   const points = Array.from({ length: POINTS }, (_, i) => place(flat[3 * i], flat[3 * i + 1]));
 

@@ -1,7 +1,7 @@
 import { centre, frameOf, type Box } from '../../geometry';
 import { ramp } from '../../numbers';
 import type { Pixels } from '../image';
-import { cutWindow } from '../window';
+import { resampleWindow } from '../window';
 
 /** The photo is read at 160 px, where bricks and leaves blend but a mug is still a thing, in patches of 8. */
 const PATCHES_ACROSS = 20;
@@ -57,7 +57,7 @@ export function readPatches(photo: Pixels): Patch[][] {
     Math.ceil((PATCHES_ACROSS * length) / Math.max(photo.width, photo.height));
   const [columns, rows] = [count(photo.width), count(photo.height)];
   const frame = frameOf(photo);
-  const small = cutWindow(
+  const small = resampleWindow(
     photo,
     { ...frame, centre: centre(frame) },
     { width: columns * PATCH, height: rows * PATCH },

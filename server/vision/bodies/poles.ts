@@ -56,10 +56,12 @@ export interface Pole {
 }
 
 function computeColourDistance(first: Colour, second: Colour): number {
-  const [red, green, blue] = [first[0] - second[0], first[1] - second[1], first[2] - second[2]];
+  const red = first[0] - second[0];
+  const green = first[1] - second[1];
+  const blue = first[2] - second[2];
   const luminance = (red + green + blue) / 3;
-  const chromaSquared = ((red - luminance) ** 2 + (green - luminance) ** 2 + (blue - luminance) ** 2) / 3;
-  return Math.sqrt(luminance ** 2 + CHROMA_WEIGHT ** 2 * chromaSquared);
+  const chromaSquared = (red * red + green * green + blue * blue) / 3 - luminance * luminance;
+  return Math.sqrt(luminance * luminance + CHROMA_WEIGHT * CHROMA_WEIGHT * chromaSquared);
 }
 
 /** Averages along lines of the given `slant`, which preserves poles of that slant and smooths texture. */
@@ -134,21 +136,34 @@ function findBands(profile: Profile, { centreColumn, maxOffset, maxWidth }: Pole
     .filter(({ strength }) => strength >= MIN_EDGE_STRENGTH);
 }
 
+/** The distance from `colour` to its `MIN_BACKGROUND_COLUMNS`-th nearest neighbour in `background`. */
+function computeNeighbourDistance(colour: Colour, background: Colour[]): number {
+  const smallestDistances: number[] = new Array(MIN_BACKGROUND_COLUMNS).fill(Infinity);
+  for (const other of background) {
+    let distance = computeColourDistance(colour, other);
+    for (let index = 0; index < MIN_BACKGROUND_COLUMNS; index++) {
+      const storedDistance = smallestDistances[index];
+      if (distance >= storedDistance) continue;
+      smallestDistances[index] = distance;
+      distance = storedDistance;
+    }
+  }
+  return smallestDistances[MIN_BACKGROUND_COLUMNS - 1];
+}
+
 /** Compares a band's columns with the other columns of `slice`. */
 function compareWithBackground(slice: Float32Array, { left, right }: Band) {
   const colours = Array.from({ length: slice.length / 3 }, (_, column) => getColour(slice, column));
   const background = colours.filter(
     (_, column) => column <= left - EDGE_MARGIN || column >= right + EDGE_MARGIN,
   );
-  const computeDistances = (colour: Colour) =>
-    Float32Array.from(background.map((other) => computeColourDistance(colour, other)));
   const medianColour = [0, 1, 2].map((channel) => median(background.map((colour) => colour[channel])));
   const distinctness = colours
     .slice(left, right + 1)
-    .map((colour) => computeDistances(colour).sort()[MIN_BACKGROUND_COLUMNS - 1]);
+    .map((colour) => computeNeighbourDistance(colour, background));
   return {
     distinctness: Math.max(...distinctness),
-    variation: mean(computeDistances(medianColour)),
+    variation: mean(background.map((colour) => computeColourDistance(medianColour, colour))),
     sideDifference: computeColourDistance(colours[left - EDGE_MARGIN - 1], colours[right + EDGE_MARGIN + 1]),
   };
 }

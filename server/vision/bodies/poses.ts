@@ -3,7 +3,7 @@ import { POSES } from '../../models/specs/bodies';
 import { clamp } from '../../numbers';
 import type { Pixels } from '../image';
 import { loadModel } from '../model';
-import { cutWindow, toPhoto } from '../window';
+import { resampleWindow, toPhoto } from '../window';
 import type { Heatmaps } from './heatmaps';
 
 const model = await loadModel(POSES);
@@ -24,6 +24,6 @@ export async function readPoses(photo: Pixels, region: Box, scale: number): Prom
   const step = Math.max(region.width / size.width, region.height / size.height);
   const window = { centre: centre(region), width: size.width * step, height: size.height * step };
   const grid = { width: size.width / CELL, height: size.height / CELL };
-  const maps = await model.run(cutWindow(photo, window, size));
+  const maps = await model.run(resampleWindow(photo, window, size));
   return { ...maps, columns: grid.width, toPhoto: toPhoto(window, grid) };
 }

@@ -1,7 +1,7 @@
 import { boundsOf, centre, type Box, type Point } from '../../geometry';
 import { maxBy, mean, ramp } from '../../numbers';
 import type { Pixels } from '../image';
-import { cutWindow, toPhoto } from '../window';
+import { resampleWindow, toPhoto } from '../window';
 import type { Protrusion } from './body';
 import { findPoles, type Pole } from './poles';
 import type { Silhouette } from './silhouette';
@@ -79,7 +79,7 @@ function extractStrip(
   const scale = COLUMNS_PER_FACE / head.width;
   const size = { width: Math.ceil(box.width * scale), height: ROW_COUNT };
   return {
-    pixels: cutWindow(photo, { ...box, centre: centre(box) }, size),
+    pixels: resampleWindow(photo, { ...box, centre: centre(box) }, size),
     box,
     centreColumn: (crown.x - box.x) * scale,
   };

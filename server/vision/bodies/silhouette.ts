@@ -12,7 +12,7 @@ import {
 import { PERSON_MASK } from '../../models/specs/bodies';
 import type { Pixels } from '../image';
 import { loadModel } from '../model';
-import { cutWindow } from '../window';
+import { resampleWindow } from '../window';
 import type { Sitter } from './front';
 
 const model = await loadModel(PERSON_MASK);
@@ -32,7 +32,7 @@ export async function findSilhouette(photo: Pixels, sitters: Sitter[]): Promise<
   const everyone = boundsOf(sitters.flatMap(({ space }) => corners(space)));
   const margin = MARGIN_SHARE * Math.max(everyone.width, everyone.height);
   const region = intersection(padded(everyone, margin), frameOf(photo));
-  const { mask } = await model.run(cutWindow(photo, { ...region, centre: centre(region) }, SIZE));
+  const { mask } = await model.run(resampleWindow(photo, { ...region, centre: centre(region) }, SIZE));
   const masked: Silhouette = (x, y) => {
     const column = Math.floor(((x - region.x) / region.width) * SIZE.width);
     const row = Math.floor(((y - region.y) / region.height) * SIZE.height);

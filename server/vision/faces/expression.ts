@@ -4,7 +4,7 @@ import { ramp } from '../../numbers';
 import { brighten } from '../brighten';
 import type { Image } from '../image';
 import { loadModel } from '../model';
-import { cutWindow } from '../window';
+import { resampleWindow } from '../window';
 import { measureEyeSmile } from './eyeSmile';
 import type { Head } from './head';
 
@@ -33,7 +33,9 @@ const CORNER_LIFT_RANGE: Range = [-0.025, 0.09];
 async function classifySmile(image: Image, head: Head): Promise<number> {
   const side = 2.7 * head.span;
   const window = { centre: head.place(0, 0.45), width: side, height: side, angle: head.angle };
-  const { probabilities } = await model.run(brighten(cutWindow(image, window, EXPRESSION.sizes[0]), 0.2));
+  const { probabilities } = await model.run(
+    brighten(resampleWindow(image, window, EXPRESSION.sizes[0]), 0.2),
+  );
   const probability = probabilities[HAPPY_CLASS_INDEX];
   return ramp(Math.log(probability / (1 - probability)), ...HAPPY_LOGIT_RANGE);
 }

@@ -1,7 +1,7 @@
 import { distance } from '../../geometry';
-import { clamp, mean, median, quantile } from '../../numbers';
+import { clamp, mean, median, computeQuantile } from '../../numbers';
 import type { Image } from '../image';
-import { cutWindow } from '../window';
+import { resampleWindow } from '../window';
 import type { Head } from './head';
 import { eyeCentre, type Side } from './landmarks';
 import { lumaOf, patchAt, toneOf, visibleSides } from './patches';
@@ -38,7 +38,7 @@ export const computeEyeOpening = (head: Head): number =>
 function cropEye(image: Image, { span, angle }: Head, eye: Side): Uint8Array {
   const scale = span / PIXELS_PER_EYE_SPAN;
   const size = { width: CROP_SIZE.width * scale, height: CROP_SIZE.height * scale };
-  const { rgb } = cutWindow(image, { ...size, centre: eyeCentre(eye), angle }, CROP_SIZE);
+  const { rgb } = resampleWindow(image, { ...size, centre: eyeCentre(eye), angle }, CROP_SIZE);
   return rgb.filter((_, index) => index % 3 === 0);
 }
 
@@ -66,7 +66,8 @@ function computeIrisContrast(crop: Uint8Array): number {
 function computeLensOpacity(image: Image, head: Head, side: number, skinPixels: number[]): number {
   const { lowerLid } = head.frontal.sides[side];
   const lensPixels = patchAt(image, head, head.place(lowerLid.x, 0.17, lowerLid.z), 0.35, 0.1);
-  const luminanceRatio = median(lumaOf(image, lensPixels)) / (1 + quantile(lumaOf(image, skinPixels), 0.6));
+  const luminanceRatio =
+    median(lumaOf(image, lensPixels)) / (1 + computeQuantile(lumaOf(image, skinPixels), 0.6));
   const rednessLoss = toneOf(image, skinPixels).red - toneOf(image, lensPixels).red;
   return clamp(1 - luminanceRatio) + REDNESS_WEIGHT * clamp(rednessLoss);
 }

@@ -3,7 +3,7 @@ import { FACE_FINDER } from '../../models/specs/faces';
 import { sigmoid } from '../../numbers';
 import type { Pixels } from '../image';
 import { loadModel } from '../model';
-import { cutWindow, toPhoto, type Window } from '../window';
+import { resampleWindow, toPhoto, type Window } from '../window';
 import { brighten } from '../brighten';
 
 const model = await loadModel(FACE_FINDER);
@@ -31,7 +31,7 @@ export async function findFaces(image: Pixels, region: Window, scale: number): P
     SIDE_MULTIPLE * Math.max(1, Math.ceil(Math.round(side * scale) / SIDE_MULTIPLE));
   const size = { width: fit(region.width), height: fit(region.height) };
   const window = { ...region, width: size.width / scale, height: size.height / scale };
-  const { logits, offsets } = await model.run(brighten(cutWindow(image, window, size)));
+  const { logits, offsets } = await model.run(brighten(resampleWindow(image, window, size)));
 
   const place = toPhoto(window, size);
   const columns = size.width / CELL;

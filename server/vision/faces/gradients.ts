@@ -1,6 +1,6 @@
 import { dot, mean } from '../../numbers';
 import type { Pixels } from '../image';
-import { cutWindow, type Window } from '../window';
+import { resampleWindow, type Window } from '../window';
 
 const CELL_SIDE = 5;
 const BIN_COUNT = 8;
@@ -12,7 +12,7 @@ export function computeGradientHistogram(
   { columnCount, rowCount }: { columnCount: number; rowCount: number },
 ): Float32Array {
   const size = { width: columnCount * CELL_SIDE + 2, height: rowCount * CELL_SIDE + 2 };
-  const { rgb } = cutWindow(image, window, size);
+  const { rgb } = resampleWindow(image, window, size);
   const histogram = new Float32Array(columnCount * rowCount * BIN_COUNT);
   for (let y = 0; y < size.height - 2; y++) {
     for (let x = 0; x < size.width - 2; x++) {

@@ -1,5 +1,5 @@
 import { distance } from '../../geometry';
-import { mean, median, quantile, ramp } from '../../numbers';
+import { mean, median, computeQuantile, ramp } from '../../numbers';
 import type { Image } from '../image';
 import type { Head } from './head';
 import { lumaOf, patchAt, visibleSides } from './patches';
@@ -37,7 +37,7 @@ function measureScleraLuma(image: Image, head: Head): number {
   const lumaPerEye = visibleSides(head).map((side) => {
     const { upperLid, lowerLid, innerCorner, outerCorner } = head.seen.sides[side];
     const pixels = patchAt(image, head, middle([upperLid, lowerLid, innerCorner, outerCorner]), 0.36, 0.05);
-    return quantile(lumaOf(image, pixels), 0.9);
+    return computeQuantile(lumaOf(image, pixels), 0.9);
   });
   return Math.max(...lumaPerEye);
 }
@@ -56,7 +56,7 @@ function computeScleraVisibility(head: Head, scleraToSkinRatio: number): number 
 function measurePeakLuma(image: Image, head: Head): number {
   const centres = [-0.3, 0.3].flatMap((x) => [0, 0.5, 1].map((y) => head.place(x, y, -0.25)));
   const pixels = centres.flatMap((centre) => patchAt(image, head, centre, 0.5, 0.43));
-  return quantile(lumaOf(image, pixels), 0.97);
+  return computeQuantile(lumaOf(image, pixels), 0.97);
 }
 
 function measureUnevenness(image: Image, head: Head): number {
@@ -64,7 +64,7 @@ function measureUnevenness(image: Image, head: Head): number {
     .map(({ cheekbone }) => patchAt(image, head, cheekbone, 0.25))
     .filter((pixels) => pixels.length > 0)
     .map((pixels) => median(lumaOf(image, pixels)));
-  return 1 - (1 + quantile(cheekLumas, 0)) / (1 + quantile(cheekLumas, 1));
+  return 1 - (1 + computeQuantile(cheekLumas, 0)) / (1 + computeQuantile(cheekLumas, 1));
 }
 
 /**
@@ -83,7 +83,7 @@ export function measureLight(image: Image, head: Head, skinPixels: number[]): Fa
     underlit: ramp(illumination, WELL_LIT_ILLUMINATION, DARK_ILLUMINATION),
     scleraLuma,
     skinLuma,
-    highlightLuma: quantile(skinLumas, 0.9),
+    highlightLuma: computeQuantile(skinLumas, 0.9),
     clippedFraction: mean(skinLumas.map((luma) => ramp(luma, ...CLIPPING_RANGE))),
     unevenness: measureUnevenness(image, head),
   };

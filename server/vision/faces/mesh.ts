@@ -1,7 +1,7 @@
 import { FACE_MESH } from '../../models/specs/faces';
 import type { Pixels } from '../image';
 import { loadModel } from '../model';
-import { cutWindow, toPhoto, type Window } from '../window';
+import { resampleWindow, toPhoto, type Window } from '../window';
 import { brighten } from '../brighten';
 import { mapPlaces, MIDLINE, SIDES, type Landmarks } from './landmarks';
 
@@ -31,7 +31,7 @@ export interface Mesh {
 }
 
 export async function fitMesh(image: Pixels, window: Window): Promise<Mesh> {
-  const outputs = await model.run(brighten(cutWindow(image, window, SIZE), BACKGROUND_MARGIN));
+  const outputs = await model.run(brighten(resampleWindow(image, window, SIZE), BACKGROUND_MARGIN));
   const points = new Float32Array(470 * 3);
   points.set(outputs.mesh);
   for (const [name, indices] of REFINED) {

@@ -1,4 +1,4 @@
-import { dot, mean, quantile } from '../../numbers';
+import { dot, mean, computeQuantile } from '../../numbers';
 import type { Pixels } from '../image';
 
 /** Both values are independent of the exposure gain. */
@@ -43,7 +43,7 @@ function computeTint(levels: number[]): number[] {
 /** A red wall tints the mean but not the highlights, so only the tint that both share is attributed to the light. */
 function computeCast({ red, green, blue }: ColourSamples): number {
   const meanTint = computeTint([red, green, blue].map(mean));
-  const highlightTint = computeTint([red, green, blue].map((levels) => quantile(levels, 0.97)));
+  const highlightTint = computeTint([red, green, blue].map((levels) => computeQuantile(levels, 0.97)));
   const maxLength = Math.max(Math.hypot(...meanTint), Math.hypot(...highlightTint));
   return maxLength && Math.max(0, dot(meanTint, highlightTint) / maxLength);
 }

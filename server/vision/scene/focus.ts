@@ -1,4 +1,4 @@
-import { mean, quantile } from '../../numbers';
+import { mean, computeQuantile } from '../../numbers';
 import { NOISE_GAIN, type Tile } from './tiles';
 
 /** The input of the blur model, per tile. */
@@ -16,7 +16,7 @@ const QUANTISATION_ENERGY = 2;
 const HALF_CONFIDENCE_CONTRAST = 0.05;
 
 export function computeFocusFeatures(tiles: Tile[], whiteLevel: number): FocusFeatures {
-  const noiseEnergy = quantile(
+  const noiseEnergy = computeQuantile(
     tiles.map(({ fine }) => Math.min(...fine)),
     SMOOTH_TILE_FRACTION,
   );

@@ -1,6 +1,6 @@
 import { clamp } from '../../numbers';
 import type { Pixels } from '../image';
-import { cutWindow } from '../window';
+import { resampleWindow } from '../window';
 
 /** The detector takes whole cells of this many pixels a side. */
 const CELL = 32;
@@ -17,5 +17,5 @@ export function previewOf(photo: Pixels): Pixels {
     CELLS / MIN_CELLS_A_SIDE,
   );
   const size = { width: columns * CELL, height: Math.round(CELLS / columns) * CELL };
-  return cutWindow(photo, { centre: { x: width / 2, y: height / 2 }, width, height }, size);
+  return resampleWindow(photo, { centre: { x: width / 2, y: height / 2 }, width, height }, size);
 }

@@ -4,7 +4,7 @@ import { extractExposureFeatures } from '../../../server/enhance/exposureFeature
 import { createThumbnail, FEATURE_THUMBNAIL_SIDE } from '../../../server/enhance/thumbnail';
 import { mean } from '../../../server/numbers';
 import type { Image, Pixels } from '../../../server/vision/image';
-import { cutWindow } from '../../../server/vision/window';
+import { resampleWindow } from '../../../server/vision/window';
 import type { Random } from '../../../test/scenes/drawing';
 import type { Example } from './train';
 
@@ -27,7 +27,11 @@ function cropRandomly(image: Image, random: Random): Pixels {
     y: random(height / 2, image.height - height / 2),
   };
   const side = 2 * FEATURE_THUMBNAIL_SIDE;
-  return cutWindow(image, { centre, width, height, mirrored: random() < 0.5 }, { width: side, height: side });
+  return resampleWindow(
+    image,
+    { centre, width, height, mirrored: random() < 0.5 },
+    { width: side, height: side },
+  );
 }
 
 function createDegradedThumbnail(crop: Pixels, degrade: (level: number, channel: number) => number): Pixels {
