@@ -38,7 +38,7 @@ function explainRanking(...photos) {
   const ranking = photos.map((photo, index) => ({ ...photo, rank: index + 1 }));
   return ranking.map((photo) => explainPhoto(photo, ranking, 'en'));
 }
-const reasons = (...photos) => explainRanking(...photos).map(({ reason }) => reason);
+const listReasons = (...photos) => explainRanking(...photos).map(({ reason }) => reason);
 
 test('every cause has its sentences', () => {
   for (const [cause, { flaw, topic }] of Object.entries(CAUSES)) {
@@ -62,30 +62,30 @@ test('every loser sentence belongs to a cause', () => {
 test('a content requirement that the winner also fails is not given as a reason', () => {
   const overrides = { unmetRequirement: 'pet' };
   assert.deepEqual(
-    reasons(createJudgement([], overrides), createJudgement([['weak_smile', 15, 1]], overrides)),
+    listReasons(createJudgement([], overrides), createJudgement([['weak_smile', 15, 1]], overrides)),
     ['The warmer expression makes this the one.', 'The smile is warmer in #1.'],
   );
 });
 
 test('a reason says who in the group it is about', () => {
-  const blink = (...persons) =>
-    reasons(
+  const getBlinkReason = (...persons) =>
+    listReasons(
       createJudgement([], { subjectCount: 7 }),
       createJudgement(
         persons.map((person) => ['eyes_shut', 40, person]),
         { subjectCount: 7 },
       ),
     )[1];
-  assert.equal(blink(1), 'The person on the left is blinking. #1 has everyone’s eyes open.');
-  assert.match(blink(7), /^The person on the right/);
-  assert.match(blink(4), /^Someone in the middle/);
-  assert.match(blink(2), /^Someone is blinking/);
-  assert.match(blink(1, 2), /^More than one/);
+  assert.equal(getBlinkReason(1), 'The person on the left is blinking. #1 has everyone’s eyes open.');
+  assert.match(getBlinkReason(7), /^The person on the right/);
+  assert.match(getBlinkReason(4), /^Someone in the middle/);
+  assert.match(getBlinkReason(2), /^Someone is blinking/);
+  assert.match(getBlinkReason(1, 2), /^More than one/);
 });
 
 test('a reason gives no position when a subject is missing', () => {
   const loser = createJudgement([['eyes_shut', 40, 1]], { subjectCount: 3, missing: [4] });
-  const [, loserReason] = reasons(createJudgement([], { subjectCount: 4 }), loser);
+  const [, loserReason] = listReasons(createJudgement([], { subjectCount: 4 }), loser);
   assert.match(loserReason, /^Someone is blinking/);
 });
 
@@ -104,7 +104,7 @@ test('a reason names the largest difference from the winner, not a fault that th
 
 test('a fault of the whole picture is not blamed on a face', () => {
   assert.match(
-    reasons(
+    listReasons(
       createJudgement([]),
       createJudgement([
         ['face_dark', 50, 1],
@@ -117,7 +117,7 @@ test('a fault of the whole picture is not blamed on a face', () => {
 
 test('the winner is not praised for eyes that are shut too, or unseen', () => {
   const blink = createJudgement([['eyes_shut', 60, 1]], { eyes: 'closed' });
-  const [won, lost] = reasons(createJudgement([['eyes_half_shut', 40, 1]], { eyes: 'closed' }), blink);
+  const [won, lost] = listReasons(createJudgement([['eyes_half_shut', 40, 1]], { eyes: 'closed' }), blink);
   assert.doesNotMatch(won, /eyes/i);
   assert.equal(lost, 'Eyes closed.');
 
@@ -129,12 +129,12 @@ test('the winner is not praised for eyes that are shut too, or unseen', () => {
 
 test('a winner with a missing subject is not said to have everyone’s eyes open', () => {
   const winner = createJudgement([], { subjectCount: 2, missing: [3] });
-  const [, loserReason] = reasons(winner, createJudgement([['eyes_shut', 60, 1]], { subjectCount: 3 }));
+  const [, loserReason] = listReasons(winner, createJudgement([['eyes_shut', 60, 1]], { subjectCount: 3 }));
   assert.equal(loserReason, 'The person on the left is blinking.');
 });
 
 test('the winner is not praised for a topic on which the runner-up is visibly better', () => {
-  const [winnerReason] = reasons(
+  const [winnerReason] = listReasons(
     createJudgement([['soft', 15]]),
     createJudgement([['weak_smile', 15, 1]]),
     createJudgement([['blurred', 78]]),
@@ -144,7 +144,7 @@ test('the winner is not praised for a topic on which the runner-up is visibly be
 
 test('a landscape is not said to smile', () => {
   assert.equal(
-    reasons(createJudgement([], { subjectCount: 0 }), createJudgement([['weak_smile', 30, 1]]))[1],
+    listReasons(createJudgement([], { subjectCount: 0 }), createJudgement([['weak_smile', 30, 1]]))[1],
     '#1 is the stronger shot overall.',
   );
 });

@@ -32,17 +32,17 @@ test.describe('with the plain reply, which has no subjects or flaw boxes', () =>
 
   test('Photo Detail shows the content type', async ({ app }) => {
     await app.ranked(2).click();
-    await expect(app.text('Single face')).toBeVisible();
+    await expect(app.getText('Single face')).toBeVisible();
   });
 
   test('Photo Detail shows the comparison notes', async ({ app }) => {
     await app.ranked(2).click();
-    await expect(app.text('Almost identical to #1.')).toBeVisible();
+    await expect(app.getText('Almost identical to #1.')).toBeVisible();
   });
 
   test('a flaw tag is plain text', async ({ app }) => {
     await app.ranked(2).click();
-    await expect(app.text('Blurry face')).toBeVisible();
+    await expect(app.getText('Blurry face')).toBeVisible();
     await expect(getSwitch(app, 'Blurry face')).toHaveCount(0);
   });
 
@@ -57,7 +57,7 @@ test.describe('with the plain reply, which has no subjects or flaw boxes', () =>
       app.button('New comparison').click(),
     ]);
     await chooser.setFiles([]);
-    await expect(app.text(app.words.picker.emptyTitle)).toBeVisible();
+    await expect(app.getText(app.words.picker.emptyTitle)).toBeVisible();
   });
 });
 
@@ -70,7 +70,7 @@ test('Results says that the comparison was not saved when storage is full', asyn
 
   await app.compare(await createPhotos(2));
 
-  await expect(app.text(app.words.results.notSavedTitle)).toBeVisible();
+  await expect(app.getText(app.words.results.notSavedTitle)).toBeVisible();
 });
 
 test('the winner card identifies the photo by its position and capture time', async ({ app }) => {
@@ -78,8 +78,8 @@ test('the winner card identifies the photo by its position and capture time', as
   const exif = { IFD2: { DateTimeOriginal: '2026:08:14 18:42:07' } };
   await app.compare([first, await sharp(second).withExif(exif).toBuffer()]);
 
-  await expect(app.text('Photo 2 of the 2 you picked')).toBeVisible();
-  await expect(app.text(/Taken Aug 14, 2026 at 6:42:07\sPM/)).toBeVisible();
+  await expect(app.getText('Photo 2 of the 2 you picked')).toBeVisible();
+  await expect(app.getText(/Taken Aug 14, 2026 at 6:42:07\sPM/)).toBeVisible();
 });
 
 test('Photo Detail hides the face and pose bars of a landscape', async ({ app, page, fakeServer }) => {

@@ -16,7 +16,7 @@ import {
 test('says so when the photo needs nothing', async ({ app }) => {
   await openResults(app);
   await runEnhance(app);
-  await expect(app.text(app.words.enhance.needsNothingTitle)).toBeVisible();
+  await expect(app.getText(app.words.enhance.needsNothingTitle)).toBeVisible();
 });
 
 test('a double tap on Keep adds one gallery item', async ({ app }) => {
@@ -26,7 +26,7 @@ test('a double tap on Keep adds one gallery item', async ({ app }) => {
     button.click();
     button.click();
   });
-  await app.text('Saved to your gallery').waitFor();
+  await app.getText('Saved to your gallery').waitFor();
 
   expect(await countGalleryItems(app)).toBe(3);
 });
@@ -82,7 +82,7 @@ test('a panorama above the texture limit is saved at the size that the screen sh
   );
   await openResults(app, await scene('lake', { width: maxTextureSize * 1.25, height: 1000 }));
   await runEnhance(app);
-  await expect(app.text(new RegExp(`${maxTextureSize}\\s×\\s800.*the largest`))).toBeVisible();
+  await expect(app.getText(new RegExp(`${maxTextureSize}\\s×\\s800.*the largest`))).toBeVisible();
 
   await keepResult(app);
   expect(await sharp(await readSavedPhoto(app)).metadata()).toMatchObject({
@@ -95,7 +95,7 @@ test('Photo Detail enhances its own photo instead of the winner', async ({ app }
   await openResults(app, await scene('lake', { width: 900, height: 1200 }));
   await app.ranked(2).click();
   await runEnhance(app);
-  await expect(app.text(/1440\s×\s1080/)).toBeVisible();
+  await expect(app.getText(/1440\s×\s1080/)).toBeVisible();
 });
 
 test('shows the note when the original has been deleted', async ({ app, page }) => {

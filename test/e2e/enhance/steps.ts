@@ -44,7 +44,7 @@ export const readGalleryItem = (app: App, name: string | RegExp): Promise<Buffer
 
 export async function keepResult(app: App): Promise<void> {
   await app.button('Keep').click();
-  await app.text('Saved to your gallery').waitFor();
+  await app.getText('Saved to your gallery').waitFor();
 }
 
 export const readSavedPhoto = (app: App) => readGalleryItem(app, /^winnow-/);

@@ -56,7 +56,7 @@ test.describe('from History with no network and deleted originals', () => {
 
   test('evidence: faces fall back to thumbnails, with a note', async ({ app }) => {
     await app.button('Faces side by side').click();
-    await expect(app.text(app.words.faces.fromThumbnails)).toBeVisible();
+    await expect(app.getText(app.words.faces.fromThumbnails)).toBeVisible();
     await expect.poll(() => getImageWidths(getFaceCell(app, 1, 2))).toEqual([THUMBNAIL_WIDTH]);
   });
 

@@ -15,10 +15,10 @@ test('evidence: a set below Shareable gets the retake tip for its common flaw', 
     { score: 60, flaws: ['posture', 'face_dark'] },
     { score: 40, flaws: ['face_dark'] },
   ]);
-  await expect(app.text(app.words.tips.face_dark)).toBeVisible();
+  await expect(app.getText(app.words.tips.face_dark)).toBeVisible();
 });
 
 test('evidence: a clear, shareable winner gets no caveat', async ({ app, fakeServer }) => {
   await compareWithReply(app, fakeServer, [{ score: 88 }, { score: 60 }]);
-  await expect(app.text(/Either will do|Worth another try/)).toHaveCount(0);
+  await expect(app.getText(/Either will do|Worth another try/)).toHaveCount(0);
 });

@@ -26,7 +26,7 @@ test('evidence: in Arabic a swipe to the right shows the next rank', async ({ pa
 });
 
 test('in an Arabic sentence the # is drawn to the left of its number', async ({ app }) => {
-  const sentence = app.text(arabic.photo.comparedWith.split('#')[0].trim());
+  const sentence = app.getText(arabic.photo.comparedWith.split('#')[0].trim());
   const [signX, digitX] = await sentence.evaluate(({ firstChild: textNode }) =>
     ['#', '1'].map((character) => {
       const index = textNode.data.indexOf(character);

@@ -23,7 +23,7 @@ export class App {
   }
 
   /** Matches visible text only, which excludes hidden screens and the live region. */
-  text(text: string | RegExp): Locator {
+  getText(text: string | RegExp): Locator {
     return this.page.getByText(text).and(this.page.locator(':visible:not([data-testid=announcement])'));
   }
 
@@ -67,7 +67,7 @@ export class App {
     await this.page.goto('/premium');
     await this.page.getByRole('textbox', { name: key }).fill('TEST-BROWSER');
     await this.button(activate).click();
-    await this.text(active).first().waitFor();
+    await this.getText(active).first().waitFor();
     await this.button(this.words.common.back).click();
   }
 

@@ -91,8 +91,8 @@ const HEIC_FILE = {
 
 async function expectDecodingError(app, fileName, cause) {
   await expect(app.heading("Photo 2 can't be opened")).toBeVisible();
-  await expect(app.text(fileName)).toBeVisible();
-  await expect(app.text(cause)).toBeVisible();
+  await expect(app.getText(fileName)).toBeVisible();
+  await expect(app.getText(cause)).toBeVisible();
 }
 
 test.describe('an undecodable file', () => {

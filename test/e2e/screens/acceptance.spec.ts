@@ -14,8 +14,8 @@ import {
 } from './helpers';
 
 test('acceptance 1: a fresh install shows no comparisons and 3 free runs', async ({ app }) => {
-  await expect(app.text('No comparisons yet')).toBeVisible();
-  await expect(app.text('3 of 3 left')).toBeVisible();
+  await expect(app.getText('No comparisons yet')).toBeVisible();
+  await expect(app.getText('3 of 3 left')).toBeVisible();
 });
 
 test('acceptance 2: picking 6 photos on the free tier offers Premium or "Keep first 4"', async ({ app }) => {
@@ -46,7 +46,7 @@ test('acceptance 5: comparing offline shows "No connection" and uses no quota', 
 
   await context.setOffline(false);
   await page.goto('/');
-  await expect(app.text('3 of 3 left')).toBeVisible();
+  await expect(app.getText('3 of 3 left')).toBeVisible();
 });
 
 test.describe('in a time zone other than UTC', () => {
@@ -61,12 +61,12 @@ test.describe('in a time zone other than UTC', () => {
     await runComparisons(app, 'selfie', 'selfie', 'selfie');
     await app.startComparison(await createPhotos(2));
     await expect(app.heading('Winnow Premium')).toBeVisible();
-    await expect(app.text(app.words.premium.quotaUsed)).toBeVisible();
+    await expect(app.getText(app.words.premium.quotaUsed)).toBeVisible();
 
     await page.goto('/');
-    await expect(app.text('0 of 3 left')).toBeVisible();
+    await expect(app.getText('0 of 3 left')).toBeVisible();
     await page.clock.fastForward('01:00:00');
-    await expect(app.text('3 of 3 left')).toBeVisible();
+    await expect(app.getText('3 of 3 left')).toBeVisible();
   });
 });
 
@@ -95,7 +95,7 @@ test('acceptance 11: a deleted original falls back to the thumbnail and disables
   await page.goto('/history');
   await app.button(/^Travel, 2 photos/).click();
 
-  await expect(app.text('Original no longer on device').first()).toBeVisible();
+  await expect(app.getText('Original no longer on device').first()).toBeVisible();
   await expect(app.button('Share winner')).toBeDisabled();
   await expect(app.ranked(1).locator('img').last()).toHaveJSProperty('naturalWidth', 256);
 });
@@ -110,13 +110,13 @@ test.describe('against the real server', () => {
     const rankedPhotos = app.button(/^#\d: /);
     await expect(rankedPhotos).toHaveCount(3);
     await expect(rankedPhotos.first()).toHaveAccessibleName(/^#1: (Great|Shareable|Weak|Skip),/);
-    await expect(app.text('Photo 2 of the 3 you picked')).toBeVisible();
+    await expect(app.getText('Photo 2 of the 3 you picked')).toBeVisible();
     const losers = app.ranked(2).or(app.ranked(3));
     await expect(losers.filter({ hasText: /blur|soft|sharp|focus/i })).toHaveCount(1);
     await expect(losers.filter({ hasText: /dark|\blight|\blit\b|shadow|bright/i })).toHaveCount(1);
 
     await goBack(app);
-    await expect(app.text('2 of 3 left')).toBeVisible();
+    await expect(app.getText('2 of 3 left')).toBeVisible();
   });
 
   test('acceptance 6: landscapes have no eyes_closed flaw and no face sub-score', async ({ app, page }) => {
@@ -126,7 +126,7 @@ test.describe('against the real server', () => {
       await app.ranked(rank).click();
       await expect(page.getByRole('meter', { name: /^Background/ })).toBeVisible();
       await expect(page.getByRole('meter', { name: /^Face/ })).toHaveCount(0);
-      await expect(app.text(app.words.flaws.eyes_closed)).toHaveCount(0);
+      await expect(app.getText(app.words.flaws.eyes_closed)).toHaveCount(0);
       await goBack(app);
     }
   });

@@ -18,8 +18,8 @@ async function startPendingComparison(app: App, server: FakeServer) {
 /** Restarts the app first, so that the assertions read persisted state. */
 async function expectNothingCountedOrSaved(app: App) {
   await app.page.goto('/');
-  await expect(app.text('3 of 3 left')).toBeVisible();
-  await expect(app.text('No comparisons yet')).toBeVisible();
+  await expect(app.getText('3 of 3 left')).toBeVisible();
+  await expect(app.getText('No comparisons yet')).toBeVisible();
 }
 
 for (const { description, behaviour } of [
@@ -68,7 +68,7 @@ test('a corrupt file is identified by position and file name', async ({ app }) =
   await app.startComparison([...(await createPhotos(1)), CORRUPT_FILE]);
 
   await expect(app.heading("Photo 2 can't be opened")).toBeVisible();
-  await expect(app.text(CORRUPT_FILE.name)).toBeVisible();
+  await expect(app.getText(CORRUPT_FILE.name)).toBeVisible();
 });
 
 test('"Continue without it" compares the readable photos', async ({ app }) => {

@@ -105,7 +105,7 @@ test('lowering the history limit prunes the excess after confirmation', async ({
 
   await getListRow(app, 'History limit').click();
   await getRadio(app, '10').click();
-  await expect(app.text('2 older comparisons will be deleted.')).toBeVisible();
+  await expect(app.getText('2 older comparisons will be deleted.')).toBeVisible();
   await getDialogButton(app, 'Delete').click();
 
   await getTab(app, 'history').click();

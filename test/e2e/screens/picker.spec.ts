@@ -55,7 +55,7 @@ test('adding an already selected photo shows a notice instead of a duplicate', a
 
   await app.pick(photos, app.button('Add photos'));
 
-  await expect(app.text(/1 photo was already in this set/)).toBeVisible();
+  await expect(app.getText(/1 photo was already in this set/)).toBeVisible();
   await expectPhotoOrder(app, [1, 2]);
 });
 
@@ -72,7 +72,7 @@ test('Next is disabled until a pending pick completes', async ({ app, page }) =>
 test('a tenth photo is dropped with a notice', async ({ app }) => {
   await app.pick(await createPhotos(10));
 
-  await expect(app.text('This set is full, so 1 photo was left out.')).toBeVisible();
+  await expect(app.getText('This set is full, so 1 photo was left out.')).toBeVisible();
   await expectPhotoOrder(app, [1, 2, 3, 4, 5, 6, 7, 8, 9]);
 });
 

@@ -41,13 +41,13 @@ test('an incomplete e-mail address shows a field error', async ({ app }) => {
   await getEmailField(app).fill('zoe@example');
   await app.button('Continue to checkout').click();
 
-  await expect(app.text('Enter an address like name@example.com.')).toBeVisible();
+  await expect(app.getText('Enter an address like name@example.com.')).toBeVisible();
 });
 
 test('an invalid key shows a field error', async ({ app }) => {
   await submitKey(app, 'WRONG-1');
 
-  await expect(app.text(/This key isn't valid/)).toBeVisible();
+  await expect(app.getText(/This key isn't valid/)).toBeVisible();
 });
 
 test('typed text is kept after leaving the screen', async ({ app }) => {
@@ -77,6 +77,6 @@ test.describe('after activating a key pasted with whitespace', () => {
     }, 'winnow/entitlement');
     await page.reload();
 
-    await expect(app.text(/Your license has expired/)).toBeVisible();
+    await expect(app.getText(/Your license has expired/)).toBeVisible();
   });
 });

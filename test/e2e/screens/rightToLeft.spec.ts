@@ -67,7 +67,7 @@ test('swiping a History row to the right deletes it', async ({ app }) => {
 
   await dragByTouch(getRowEnd(getHistoryRows(app)), { x: FULL_SWIPE_DISTANCE });
 
-  await expect(app.text(app.words.history.empty)).toBeVisible();
+  await expect(app.getText(app.words.history.empty)).toBeVisible();
 });
 
 test('a score bar fills from the right edge', async ({ app, page }) => {

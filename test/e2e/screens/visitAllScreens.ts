@@ -31,7 +31,7 @@ async function closeDialog(app: App, button = getDialogButton(app, app.words.com
 async function visitEmptyTabs(app: App, visit: Visit) {
   await visit('Home, empty', app.button(app.words.home.compare));
   await getTab(app, 'history').click();
-  await visit('History, empty', app.text(app.words.history.empty));
+  await visit('History, empty', app.getText(app.words.history.empty));
   await getTab(app, 'home').click();
 }
 
@@ -42,7 +42,7 @@ async function visitPickerAndPurpose(app: App, visit: Visit) {
   const keepFirstButton = dialog.getByRole('button').last();
 
   await app.pick([]);
-  await visit('Picker, empty', app.text(words.picker.empty));
+  await visit('Picker, empty', app.getText(words.picker.empty));
   await app.pick(await createPhotos(5), app.button(words.picker.choose));
   await visit('Picker, limit sheet', dialog);
   await closeDialog(app, keepFirstButton);
@@ -82,7 +82,7 @@ async function visitPremiumAndEnhance(app: App, visit: Visit) {
   const { page, words } = app;
   await getListRow(app, words.results.enhance).click();
   await app.button(words.premium.checkout).click();
-  await visit('Premium', app.text(words.premium.emailInvalid));
+  await visit('Premium', app.getText(words.premium.emailInvalid));
   await page.getByRole('textbox', { name: words.premium.key }).fill('TEST-1');
   await app.button(words.premium.activate).click();
   await visit('Premium, active', app.button(words.premium.done));
@@ -90,7 +90,7 @@ async function visitPremiumAndEnhance(app: App, visit: Visit) {
   await getListRow(app, words.results.enhance).click();
   await visit('Enhance', page.getByRole('slider'));
   await app.button(words.enhance.keep).click();
-  await visit('Enhance, kept', app.text(words.enhance.savedTitle));
+  await visit('Enhance, kept', app.getText(words.enhance.savedTitle));
   await goBack(app);
   await goBack(app);
 }
