@@ -2,10 +2,10 @@ import { rightWinners } from '../../figures';
 import type { Row, Suite } from '../../suite';
 
 const FLOORS = {
-  'blur-triplets': 0.88,
-  'gopro-blur': 0.94,
+  'blur-triplets': 0.98,
+  'gopro-blur': 0.98,
   'lol-low-light': 0.98,
-  'exposure-brackets': 0.92,
+  'exposure-brackets': 0.96,
 };
 
 export const SERIES_SUITE: Suite = {
