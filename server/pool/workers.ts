@@ -17,6 +17,8 @@ export interface WorkerOptions {
   onWorkerError(error: Error): void;
   /** A task that exceeds this timeout restarts the pool's workers. */
   taskTimeoutMs?: number;
+  /** Node options for each worker, in addition to the parent's. */
+  nodeOptions?: string[];
 }
 
 const createBlankJpeg = () =>
@@ -33,7 +35,7 @@ function destroyPool(pool: Tinypool): Promise<void> {
 /** Resolves once every worker has loaded `entry` and run its default export on a blank photo. */
 export async function startWorkers<Result>(
   entry: URL,
-  { count, onWorkerError, taskTimeoutMs = 2 * REQUEST_TIMEOUT_MS }: WorkerOptions,
+  { count, onWorkerError, taskTimeoutMs = 2 * REQUEST_TIMEOUT_MS, nodeOptions = [] }: WorkerOptions,
 ): Promise<Workers<Result>> {
   const warmUpJpeg = await createBlankJpeg();
   const pool = new Tinypool({
@@ -43,6 +45,7 @@ export async function startWorkers<Result>(
     serialization: 'advanced',
     minThreads: count,
     maxThreads: count,
+    execArgv: [...process.execArgv, ...nodeOptions],
     env: { ...process.env, ORT_DISABLE_TELEMETRY: '1' },
   });
   pool.on('error', (error: Error) => {

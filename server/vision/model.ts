@@ -10,7 +10,7 @@ interface Model<Output extends string> {
   run(pixels: Pixels): Promise<Record<Output, Float32Array>>;
 }
 
-/** Opens a built model and runs it once, so that the first photo is as quick as the rest. */
+/** Opens one inference session for each input size in `spec`. */
 export async function loadModel<Output extends string>(spec: ModelSpec<Output>): Promise<Model<Output>> {
   const variants = await Promise.all(
     spec.sizes.map(async (size) => ({
@@ -21,15 +21,13 @@ export async function loadModel<Output extends string>(spec: ModelSpec<Output>):
     })),
   );
 
-  async function run({ width, height, rgb }: Pixels) {
-    const variant = variants.find((one) => spec.anySize || (one.width === width && one.height === height));
-    if (!variant) throw new Error(`${spec.name} is not built for ${width}×${height}.`);
+  async function runInference({ width, height, rgb }: Pixels) {
+    const variant = variants.find((size) => spec.anySize || (size.width === width && size.height === height));
+    if (!variant) throw new Error(`Model ${spec.name} is not built for input size ${width}×${height}.`);
     const results = await variant.session.run({ pixels: new Tensor('uint8', rgb, [1, height, width, 3]) });
     const outputs = Object.entries(results).map(([name, { data }]) => [name, data]);
     return Object.fromEntries(outputs) as Record<Output, Float32Array>;
   }
 
-  for (const { width, height } of variants)
-    await run({ width, height, rgb: new Uint8Array(width * height * 3) });
-  return { run };
+  return { run: runInference };
 }
