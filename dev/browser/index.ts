@@ -1,5 +1,6 @@
 import { createStore, get, set } from 'idb-keyval';
 
+import { THUMBNAIL_COPY } from '@/services/copies';
 import type { DeviceServices } from '@/services/types';
 import { fileExtension } from '@/utils/fileExtension';
 
@@ -25,7 +26,7 @@ export const browserServices: DeviceServices = {
     get: async (name) => (await get<string>(name, secrets)) ?? null,
     set: (name, value) => set(name, value, secrets),
   },
-  faces: { detect: async () => ({ status: 'unavailable' }) },
+  faces: { inputSpec: THUMBNAIL_COPY, detect: async () => ({ status: 'unavailable' }) },
   sharing: {
     share: download,
     shareAndDiscard: (uri) => download(uri, 'image/jpeg').finally(() => files.discard(uri)),

@@ -76,6 +76,8 @@ export interface Secrets {
 export type FaceCheckResult = { status: 'checked'; faces: DetectedFace[] } | { status: 'unavailable' };
 
 export interface FaceCheck {
+  /** The size and JPEG quality of the `image` to pass to `detect`. */
+  inputSpec: CopySpec;
   detect(image: ImageFile): Promise<FaceCheckResult>;
 }
 

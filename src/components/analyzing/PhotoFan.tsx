@@ -1,54 +1,35 @@
-import { useEffect } from 'react';
 import { View } from 'react-native';
-import Animated, {
-  useAnimatedStyle,
-  useSharedValue,
-  withRepeat,
-  withTiming,
-  type SharedValue,
-} from 'react-native-reanimated';
 
 import { Thumbnail } from '@/components/ui';
 import { radius, space, themedStyles } from '@/theme';
 import { SUNSET } from '@/theme/art';
 
-const BREATH_MS = 1100;
+/** `offset` runs from −1 for the leftmost card to 1 for the rightmost. */
+const getCardTransform = (offset: number) => [
+  { translateX: offset * 68 },
+  { rotate: `${offset * 10}deg` },
+  { scale: 1 - Math.abs(offset) * 0.14 },
+];
 
-/** The first of the chosen photos, fanning gently in and out while they are compared. */
+/** Renders the first two or three `uris` as overlapping cards. It is static, to leave the CPU to decoding. */
 export function PhotoFan({ uris }: { uris: string[] }) {
   const styles = useStyles();
-  const spread = useSharedValue(0.7);
-  useEffect(() => spread.set(withRepeat(withTiming(1, { duration: BREATH_MS }), -1, true)), [spread]);
-  const leans = uris.length > 2 ? [-1, 1, 0] : [-0.6, 0.6];
+  const offsets = uris.length > 2 ? [-1, 1, 0] : [-0.6, 0.6];
 
   return (
-    <View aria-hidden style={styles.fan}>
-      {leans.map((lean, index) => (
-        <Leaf key={lean} uri={uris.at(index)} lean={lean} spread={spread} />
+    <View aria-hidden style={styles.container}>
+      {offsets.map((offset, index) => (
+        <View key={offset} style={[styles.card, { transform: getCardTransform(offset) }]}>
+          <Thumbnail uri={uris.at(index)} style={styles.photo} />
+        </View>
       ))}
     </View>
   );
 }
 
-function Leaf({ uri, lean, spread }: { uri: string | undefined; lean: number; spread: SharedValue<number> }) {
-  const styles = useStyles();
-  const pose = useAnimatedStyle(() => ({
-    transform: [
-      { translateX: lean * spread.get() * 72 },
-      { rotate: `${lean * spread.get() * 11}deg` },
-      { scale: 1 - Math.abs(lean) * 0.14 },
-    ],
-  }));
-  return (
-    <Animated.View style={[styles.leaf, pose]}>
-      <Thumbnail uri={uri} style={styles.photo} />
-    </Animated.View>
-  );
-}
-
 const useStyles = themedStyles(({ shadows }) => ({
-  fan: { flexGrow: 1, minHeight: 168, maxHeight: 280, alignItems: 'center', justifyContent: 'center' },
-  leaf: {
+  container: { flexGrow: 1, minHeight: 168, maxHeight: 280, alignItems: 'center', justifyContent: 'center' },
+  card: {
     position: 'absolute',
     height: '88%',
     aspectRatio: 4 / 5,

@@ -1,7 +1,7 @@
 import type { ImageFile, PickedPhoto, Size } from '@/types';
 
-import { FACE_CHECK_COPY, THUMBNAIL_COPY, UPLOAD_COPY } from '../copies';
-import type { CopySpec, Imaging } from '../types';
+import { THUMBNAIL_COPY, UPLOAD_COPY } from '../copies';
+import type { CopySpec, DeviceServices } from '../types';
 import { PreparationError } from './failure';
 
 export interface PreparedPhoto extends PickedPhoto, Size {
@@ -14,20 +14,20 @@ export interface PreparedPhoto extends PickedPhoto, Size {
 /** Image types other than those that every platform reads. */
 const LESS_COMMON_TYPE = /^image\/(?!(jpeg|png|gif|webp)$)/;
 
-/** Decodes the original once and writes its three copies, adding each to `temporary` as it is made. */
+/** Decodes the original once and writes its three copies, adding each to `temporaryUris`. */
 export async function preparePhoto(
-  imaging: Imaging,
+  { imaging, faces }: Pick<DeviceServices, 'imaging' | 'faces'>,
   photo: PickedPhoto & { pickNumber: number },
-  temporary: Set<string>,
+  temporaryUris: Set<string>,
 ): Promise<PreparedPhoto> {
   const image = await imaging.decode(photo.uri).catch((cause: unknown) => {
     const errorCode = LESS_COMMON_TYPE.test(photo.mimeType) ? 'unsupported_photo' : 'damaged_photo';
     throw new PreparationError({ errorCode, photo }, cause);
   });
 
-  async function save(spec: CopySpec) {
+  async function saveTemporaryCopy(spec: CopySpec) {
     const copy = await image.saveCopy(spec);
-    temporary.add(copy.uri);
+    temporaryUris.add(copy.uri);
     return copy;
   }
 
@@ -36,9 +36,9 @@ export async function preparePhoto(
       ...photo,
       width: image.width,
       height: image.height,
-      faceCheck: await save(FACE_CHECK_COPY),
-      upload: await save(UPLOAD_COPY),
-      thumbnail: await save(THUMBNAIL_COPY),
+      faceCheck: await saveTemporaryCopy(faces.inputSpec),
+      upload: await saveTemporaryCopy(UPLOAD_COPY),
+      thumbnail: await saveTemporaryCopy(THUMBNAIL_COPY),
     };
   } catch (cause) {
     throw new PreparationError({ errorCode: 'no_space' }, cause);

@@ -63,7 +63,7 @@ export async function runComparison(
       reportProgressOrAbort('resizing', offset);
       const tasks = numberedPhotos
         .slice(offset, offset + batchSize)
-        .map((photo) => preparePhoto(imaging, photo, temporaryUris));
+        .map((photo) => preparePhoto({ imaging, faces }, photo, temporaryUris));
       // If one task fails, the other must finish writing before the temporary files are deleted.
       await Promise.allSettled(tasks);
       prepared.push(...(await Promise.all(tasks)));

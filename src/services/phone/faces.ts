@@ -2,6 +2,7 @@ import FaceDetection, { type FaceDetectionOptions } from '@react-native-ml-kit/f
 
 import { logFailure } from '@/utils/logFailure';
 
+import { FACE_CHECK_COPY } from '../copies';
 import type { FaceCheck } from '../types';
 
 const OPTIONS: FaceDetectionOptions = {
@@ -12,6 +13,7 @@ const OPTIONS: FaceDetectionOptions = {
 };
 
 export const faces: FaceCheck = {
+  inputSpec: FACE_CHECK_COPY,
   async detect({ uri, width, height }) {
     try {
       const found = await FaceDetection.detect(uri, OPTIONS);
