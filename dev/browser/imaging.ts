@@ -3,8 +3,9 @@ import type { Imaging } from '@/services/types';
 
 import { readBlob } from './blobs';
 
-function createContext(width: number, height: number): OffscreenCanvasRenderingContext2D {
-  const context = new OffscreenCanvas(width, height).getContext('2d', { willReadFrequently: true });
+function createContext(width: number, height: number): CanvasRenderingContext2D {
+  const canvas = Object.assign(document.createElement('canvas'), { width, height });
+  const context = canvas.getContext('2d', { willReadFrequently: true });
   if (!context) throw new Error(`Cannot create a 2D canvas context of ${width}×${height} px.`);
   return context;
 }
@@ -14,7 +15,8 @@ async function saveJpeg(bitmap: ImageBitmap, quality: number): Promise<string> {
   context.fillStyle = 'white';
   context.fillRect(0, 0, bitmap.width, bitmap.height);
   context.drawImage(bitmap, 0, 0);
-  return URL.createObjectURL(await context.canvas.convertToBlob({ type: 'image/jpeg', quality }));
+  // Chromium runs `toBlob` only in idle periods, which a page that is decoding photos seldom has.
+  return URL.createObjectURL(await readBlob(context.canvas.toDataURL('image/jpeg', quality)));
 }
 
 /** The manipulator's web build resizes in a JavaScript loop, which freezes the page for each large photo. */
@@ -25,7 +27,7 @@ export const imaging: Imaging = {
       async crop(bitmap, box) {
         const context = createContext(box.width, box.height);
         context.drawImage(bitmap, -box.originX, -box.originY);
-        return context.canvas.transferToImageBitmap();
+        return createImageBitmap(context.canvas);
       },
       resize: (bitmap, { width, height }) =>
         createImageBitmap(bitmap, { resizeWidth: width, resizeHeight: height }),
