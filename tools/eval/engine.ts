@@ -8,18 +8,22 @@ import type { Measurements } from '../../server/vision/measure';
 
 export type Engine = ReturnType<typeof startEngine>;
 
-/** The server's own path, from its worker pools to its reply, without the socket. */
-export function startEngine(workers: number) {
-  const options = { count: workers, onWorkerError: console.error };
+/** CI runs the evaluation at idle priority, where a healthy task can exceed the server's timeout. */
+const TASK_TIMEOUT_MS = 30 * 60_000;
+
+/** Runs the server's worker pools and `compare` in this process, without HTTP. */
+export function startEngine(workerCount: number) {
+  const options = { count: workerCount, onWorkerError: console.error, taskTimeoutMs: TASK_TIMEOUT_MS };
   let judges: ReturnType<typeof startJudges> | undefined;
   let enhancers: ReturnType<typeof startEnhancers> | undefined;
-  const measured = new Map<string, Promise<Measurements>>();
+  const measurementsByHash = new Map<string, Promise<Measurements>>();
 
   /** A photo measures the same in any set, so one that stands in several is measured once. */
   function measure(jpeg: Uint8Array): Promise<Measurements> {
     const key = createHash('sha256').update(jpeg).digest('hex');
-    const result = measured.get(key) ?? (judges ??= startJudges(options)).then((pool) => pool.run(jpeg));
-    measured.set(key, result);
+    const result =
+      measurementsByHash.get(key) ?? (judges ??= startJudges(options)).then((pool) => pool.run(jpeg));
+    measurementsByHash.set(key, result);
     return result;
   }
 
