@@ -1,4 +1,4 @@
-import { boxAround, centre, intersection, type Size } from '../geometry';
+import { boxAround, centre, frameOf, intersection, type Size } from '../geometry';
 import type { Face } from '../vision/faces';
 
 /** The semi-axes of a face's ellipse, as fractions of the width of its box. */
@@ -13,7 +13,7 @@ export function visitFaceRegion(
 ): void {
   const origin = centre(box);
   const enclosingBox = boxAround(origin, 2 * MAX_RADIUS * SEMI_AXES.y * box.width);
-  const region = intersection(enclosingBox, { x: 0, y: 0, width, height });
+  const region = intersection(enclosingBox, frameOf({ width, height }));
   const cos = Math.cos((head.roll * Math.PI) / 180);
   const sin = Math.sin((head.roll * Math.PI) / 180);
   for (let y = Math.ceil(region.y); y < Math.floor(region.y + region.height); y++) {

@@ -1,9 +1,6 @@
-import { dot } from '../numbers';
+import { predictLinear, type LinearModel } from '../vision/scene/linearModel';
 
-export interface Neuron {
-  bias: number;
-  weights: number[];
-}
+export type Neuron = LinearModel;
 
 /** A multilayer perceptron with one ReLU hidden layer and linear outputs. */
 export interface Network {
@@ -12,6 +9,6 @@ export interface Network {
 }
 
 export function runNetwork({ hidden, output }: Network, features: ArrayLike<number>): number[] {
-  const activations = hidden.map(({ bias, weights }) => Math.max(0, bias + dot(weights, features)));
-  return output.map(({ bias, weights }) => bias + dot(weights, activations));
+  const activations = hidden.map((neuron) => Math.max(0, predictLinear(neuron, features)));
+  return output.map((neuron) => predictLinear(neuron, activations));
 }

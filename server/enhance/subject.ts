@@ -1,4 +1,4 @@
-import { boundsOf, boxAround, centre, intersection } from '../geometry';
+import { boundsOf, boxAround, centre, frameOf, intersection } from '../geometry';
 import { median, computeQuantile, ramp } from '../numbers';
 import type { Face } from '../vision/faces';
 import type { Image, Pixels } from '../vision/image';
@@ -47,7 +47,7 @@ function measureSkinColour(photo: Pixels, { box, head }: Face): Uint8Array {
 function sampleFeatureLuma({ luma, width, height }: Image, { box, points }: Face): number[] {
   const bounds = boundsOf([...points.eyes, points.nose, points.mouth]);
   const paddedBounds = boxAround(centre(bounds), bounds.width, bounds.height + 0.12 * box.height);
-  const region = intersection(paddedBounds, { x: 0, y: 0, width, height });
+  const region = intersection(paddedBounds, frameOf({ width, height }));
   const samples: number[] = [];
   for (let y = Math.floor(region.y); y < region.y + region.height; y++) {
     const rowStart = y * width + region.x;

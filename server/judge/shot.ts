@@ -1,6 +1,7 @@
 import type { ContentType, PhotoHint } from '@winnow/contract';
 
 import type { Box } from '../geometry';
+import { sum } from '../numbers';
 import type { Measurements } from '../vision/measure';
 import type { Cause } from './causes';
 import type { PhotoPeople } from './people';
@@ -21,6 +22,8 @@ export interface Finding {
   /** Whose it is, by their number across the set. */
   person?: number;
 }
+
+export const sumPoints = (findings: Finding[]): number => sum(findings.map(({ points }) => points));
 
 /** Looks at one photo. `set` holds every photo of the request, this one too. */
 export type Check = (shot: Shot, set: Shot[]) => Finding[];

@@ -4,6 +4,7 @@ import { extractEyeSmileFeatures } from '../../server/vision/faces/eyeSmile';
 import { locateFaces } from '../../server/vision/faces/locate';
 import { decodePhoto } from '../../server/vision/image';
 import type { LabelledPhoto } from '../eval/data';
+import { listFrontPortraits } from '../eval/selection';
 import type { Fit } from './fit';
 import { fitRidgeRegression } from './regression';
 
@@ -36,10 +37,7 @@ export const EYE_SMILE_FIT: Fit = {
       data.photos('fairness-fairface').filter(({ label }) => label.model_labelled_eyes !== 'sunglasses'),
       1,
     );
-    const londonExamples = await createExamples(
-      data.photos('portraits-london').filter(({ label }) => label.view === 'front'),
-      LONDON_WEIGHT,
-    );
+    const londonExamples = await createExamples(listFrontPortraits(data), LONDON_WEIGHT);
     // The evaluation builds its forced smiles from the people who show teeth, so they are held out.
     const heldOutPeople = londonExamples
       .filter(({ mouthGap }) => mouthGap >= TEETH_VISIBLE_GAP)

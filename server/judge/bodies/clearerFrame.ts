@@ -1,10 +1,10 @@
 import type { Box } from '../../geometry';
-import { clamp, dot, maxBy, mean, sum } from '../../numbers';
+import { clamp, dot, maxBy, mean } from '../../numbers';
 import { getGridSide } from '../../vision/scene/squareGrid';
 import { alignPhotos } from '../scene/alignment';
 import { isSameFrame } from '../scene/sameScene';
 import { warpGrid } from '../scene/transform';
-import type { Check, Finding, Shot } from '../shot';
+import { sumPoints, type Check, type Finding, type Shot } from '../shot';
 
 /** Face clarity differs by more than this only when one frame is blurred or dark. */
 const MIN_CLARITY_GAIN = 0.1;
@@ -14,8 +14,6 @@ const MIN_CORRELATION = 0.75;
 /** From 0 for blurred, dark faces to 2 for sharp, well-lit ones. */
 const computeClarity = ({ people }: Shot) =>
   mean(people.subjects.map(({ face }) => face.sharpness + 1 - face.light.underlit));
-
-const sumPoints = (findings: Finding[]) => sum(findings.map(({ points }) => points));
 
 /** The correlation of the aligned fingerprints inside `box` of `frame`. Blur and exposure barely affect it. */
 function correlateBox(frame: Shot, other: Shot, box: Box): number {

@@ -2,7 +2,6 @@ import { area, centre, contains, shareInside, type Box } from '../../geometry';
 import { ramp } from '../../numbers';
 import type { Figure } from '../../vision/bodies';
 import type { Face } from '../../vision/faces';
-import type { ObjectKind } from '../../vision/scene';
 import { isCompanion, isInsideGroup } from '../bodies/companions';
 import {
   EVIDENCE_THRESHOLD,
@@ -12,6 +11,7 @@ import {
   type Range,
 } from '../bodies/detection';
 import { listRetakes } from '../bodies/retakes';
+import { DISPLAY_KINDS } from '../people/depictions';
 import { listNonSubjectFaces } from '../bodies/subjects';
 import type { Check, Shot } from '../shot';
 
@@ -31,7 +31,6 @@ const BODY_CONFIDENCE: Range = [0.52, 0.72];
 /** `Figure.crispness`. A person who is defocused beyond this does not draw attention. */
 const BODY_SHARPNESS: Range = [0.38, 0.55];
 
-const DISPLAYS: ObjectKind[] = ['tv', 'laptop', 'book', 'cell phone'];
 const MIN_FRACTION_IN_DISPLAY = 0.8;
 
 const computeRelativeSize = (box: Box, shot: Shot) => Math.sqrt(area(box) / area(shot));
@@ -45,7 +44,8 @@ function isDepiction({ box }: Figure, shot: Shot): boolean {
       (face) => !people.bystanders.includes(face) && contains(box, centre(face.box)),
     ) ||
     scene.objects.some(
-      (object) => DISPLAYS.includes(object.kind) && shareInside(box, object.box) > MIN_FRACTION_IN_DISPLAY,
+      (object) =>
+        DISPLAY_KINDS.includes(object.kind) && shareInside(box, object.box) > MIN_FRACTION_IN_DISPLAY,
     )
   );
 }

@@ -4,7 +4,7 @@ import { findPersonBox } from '../../vision/faces/personBox';
 import type { ObjectKind } from '../../vision/scene';
 import type { HintedPhoto, Observation, Track } from './types';
 
-const DISPLAY_KINDS: ObjectKind[] = ['tv', 'laptop', 'book', 'cell phone'];
+export const DISPLAY_KINDS: ObjectKind[] = ['tv', 'laptop', 'book', 'cell phone'];
 /** A person in front of a display extends beyond it; one shown on it has at least this fraction inside. */
 const MIN_FRACTION_IN_DISPLAY = 0.9;
 /** Fists, ears and foliage that pass as faces score below both: with the detector, and with the mesh. */

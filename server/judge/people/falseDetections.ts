@@ -1,4 +1,4 @@
-import { isSameScene } from '../scene/sameScene';
+import { listOtherFrames } from './frames';
 import type { HintedPhoto, Track } from './types';
 
 /** Clear faces exceed at least one of these: the detector's confidence, or the mesh's presence logit. */
@@ -10,5 +10,5 @@ export function isUnconfirmedDetection(track: Track, photos: HintedPhoto[]): boo
   if (track.length > 1) return false;
   const [{ face, photo }] = track;
   if (face.confidence >= MIN_CLEAR_CONFIDENCE || face.presenceLogit >= MIN_CLEAR_PRESENCE_LOGIT) return false;
-  return photos.some((other) => other.hash !== photo.hash && isSameScene(photo, other));
+  return listOtherFrames(photo, photos).length > 0;
 }

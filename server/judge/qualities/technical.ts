@@ -1,6 +1,6 @@
-import { maxBy, ramp, sum } from '../../numbers';
+import { maxBy, ramp } from '../../numbers';
 import { listSceneFrames } from '../scene/sameScene';
-import type { Check, Finding, Shot } from '../shot';
+import { sumPoints, type Check, type Shot } from '../shot';
 import { checkColourCast } from './colourCast';
 import { checkExposure } from './exposure';
 import { checkNoise } from './noise';
@@ -13,8 +13,6 @@ const OPINION_EXPONENT = 1.5;
 
 const computeOpinionPoints = ({ scene }: Shot) =>
   MAX_OPINION_POINTS * ramp(scene.opinionScore, BEST_OPINION_SCORE, 0) ** OPINION_EXPONENT;
-
-const sumPoints = (findings: Finding[]) => sum(findings.map(({ points }) => points));
 
 const checkNamedFaults: Check = (shot, set) =>
   [checkSharpness, checkExposure, checkColourCast, checkNoise].flatMap((check) => check(shot, set));

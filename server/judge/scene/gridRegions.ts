@@ -1,3 +1,5 @@
+import { clamp } from '../../numbers';
+
 const DIRECTIONS = [
   [1, 0],
   [-1, 0],
@@ -7,8 +9,8 @@ const DIRECTIONS = [
 
 /** The cell `distance` steps from `cell` in a square grid, clamped to the grid. */
 function moveCell(cell: number, [columnStep, rowStep]: number[], distance: number, side: number): number {
-  const column = Math.min(side - 1, Math.max(0, (cell % side) + columnStep * distance));
-  const row = Math.min(side - 1, Math.max(0, Math.floor(cell / side) + rowStep * distance));
+  const column = clamp((cell % side) + columnStep * distance, 0, side - 1);
+  const row = clamp(Math.floor(cell / side) + rowStep * distance, 0, side - 1);
   return row * side + column;
 }
 

@@ -31,7 +31,7 @@ export async function describeFace(
     },
     head: head.pose,
     eyes: measureEyes(image, head, skinPixels),
-    ...(await measurePortrait(image, head)),
+    ...(await measurePortrait(image, head, skinPixels)),
     appearance: measureAppearance(image, head, skinPixels),
   };
 }

@@ -1,5 +1,6 @@
-import { dot, mean } from '../../numbers';
+import { mean } from '../../numbers';
 import type { Image } from '../image';
+import { predictLinear } from '../scene/linearModel';
 import model from './eyeSmileWeights.json';
 import { computeGradientHistogram } from './gradients';
 import type { Head } from './head';
@@ -24,4 +25,4 @@ export function extractEyeSmileFeatures(image: Image, head: Head): number[] {
 
 /** Predicts the smile from the eyes and cheeks alone. Not clamped to 0–1. */
 export const measureEyeSmile = (image: Image, head: Head): number =>
-  model.bias + dot(model.weights, extractEyeSmileFeatures(image, head));
+  predictLinear(model, extractEyeSmileFeatures(image, head));

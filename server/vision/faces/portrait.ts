@@ -3,7 +3,6 @@ import { measureExpression, type Expression } from './expression';
 import { measureGaze, type Gaze } from './gaze';
 import type { Head } from './head';
 import { measureLight, type FaceLight } from './light';
-import { skinPatches } from './patches';
 import { measureSharpness } from './sharpness';
 import { measureSkinCast } from './skinCast';
 
@@ -18,8 +17,11 @@ export interface PortraitMeasurements {
   skinCast: number;
 }
 
-export async function measurePortrait(image: Image, head: Head): Promise<PortraitMeasurements> {
-  const skinPixels = skinPatches(image, head).flat();
+export async function measurePortrait(
+  image: Image,
+  head: Head,
+  skinPixels: number[],
+): Promise<PortraitMeasurements> {
   return {
     expression: await measureExpression(image, head),
     gaze: measureGaze(head),

@@ -6,13 +6,13 @@ import { Tappable, type TappableProps } from './Tappable';
 interface IconButtonProps extends Omit<TappableProps, 'children'> {
   icon: IconName;
   label: string;
-  variant?: 'filled' | 'plain' | 'onPhoto';
+  variant?: 'filled' | 'plain';
 }
 
 export function IconButton({ icon, label, variant = 'filled', style, ...props }: IconButtonProps) {
   const styles = useStyles();
   const { colors } = useTheme();
-  const iconColors = { filled: colors.text, plain: colors.textSecondary, onPhoto: colors.onPhotoPill };
+  const iconColors = { filled: colors.text, plain: colors.textSecondary };
   return (
     <Tappable
       {...props}
@@ -33,5 +33,4 @@ const useStyles = themedStyles(({ colors }) => ({
     justifyContent: 'center',
   },
   filled: { backgroundColor: colors.fill },
-  onPhoto: { backgroundColor: colors.photoPill },
 }));

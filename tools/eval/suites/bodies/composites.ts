@@ -4,9 +4,10 @@ import { boundsOf, centre } from '../../../../server/geometry';
 import { clamp } from '../../../../server/numbers';
 import { DRAWN_OBJECTS, drawObject } from '../../../../test/bodies/drawnObjects';
 import type { Data, LabelledPhoto } from '../../data';
+import { listFrontPortraits, pickCyclically } from '../../selection';
 import { KEYPOINT_INDICES, parseAnnotation } from './coco';
 import { createSvg, extractPerson, extractPortrait } from './cutouts';
-import { listFrontPortraits, selectPhotos, type FlawSample } from './photos';
+import { selectPhotos, type FlawSample } from './photos';
 
 const CLUTTERED_BACKGROUNDS = {
   'lol-low-light': '036 046 095 482 499 532 606 620 628 634 653 659 695 714'.replace(/\d+/g, '$&-normal'),
@@ -30,8 +31,6 @@ const CANVAS = { width: 768, height: 640 };
 const PORTRAIT = { left: 164, top: 200, size: 440, faceWidth: 150, crown: { x: 384, y: 290 } };
 /** Comparable to a phone's portrait mode at this canvas size. */
 const BOKEH_SIGMA = 9;
-
-const pickCyclic = <T>(items: T[], index: number) => items[index % items.length];
 
 async function composePortrait(
   portrait: LabelledPhoto,
@@ -60,7 +59,7 @@ export async function createClutterSamples(data: Data): Promise<FlawSample[]> {
   return Promise.all(
     [...cluttered, ...defocused, ...selectPhotos(data, CALM_BACKGROUNDS)].map(async (background, index) => ({
       caption: background.name,
-      jpeg: await composePortrait(pickCyclic(portraits, 3 * index), background.jpeg),
+      jpeg: await composePortrait(pickCyclically(portraits, 3 * index), background.jpeg),
       hasFlaw: cluttered.includes(background),
     })),
   );
@@ -74,12 +73,12 @@ export function createHeadObjectSamples(data: Data): Promise<FlawSample[]> {
   const samples = [0, 1.5].flatMap((offset) => [
     ...backgrounds.map(async (background, index) => {
       const { crown, faceWidth } = PORTRAIT;
-      const object = pickCyclic(DRAWN_OBJECTS, index);
+      const object = pickCyclically(DRAWN_OBJECTS, index);
       const input = createSvg(
         CANVAS,
         drawObject(object, { ...crown, x: crown.x + offset * faceWidth }, faceWidth),
       );
-      const jpeg = await composePortrait(pickCyclic(portraits, 7 * index), background.jpeg, [{ input }]);
+      const jpeg = await composePortrait(pickCyclically(portraits, 7 * index), background.jpeg, [{ input }]);
       return { caption: `${object} ${background.name}`, jpeg, hasFlaw: offset === 0 };
     }),
     ...photos.map(async (photo, index) => {
@@ -88,7 +87,7 @@ export function createHeadObjectSamples(data: Data): Promise<FlawSample[]> {
       // The eyes and ears are about 0.8 face widths below the top of the head.
       const faceWidth = (head.y - annotation.box.y) / 0.8;
       const origin = { x: head.x + offset * faceWidth, y: annotation.box.y + 0.1 * faceWidth };
-      const object = pickCyclic(DRAWN_OBJECTS, index);
+      const object = pickCyclically(DRAWN_OBJECTS, index);
       const input = createSvg(annotation, drawObject(object, origin, faceWidth));
       const jpeg = await sharp(photo.jpeg).composite([{ input }]).jpeg().toBuffer();
       return { caption: `${object} ${photo.name}`, jpeg, hasFlaw: offset === 0 };
@@ -116,7 +115,11 @@ export async function createStrangerSamples(data: Data): Promise<FlawSample[]> {
   const composites = await Promise.all(
     photos.map(async (photo, index) => ({
       caption: photo.name,
-      jpeg: await pastePasserBy(photo, pickCyclic(passersBy, index), pickCyclic([0.3, 0.45, 0.6], index)),
+      jpeg: await pastePasserBy(
+        photo,
+        pickCyclically(passersBy, index),
+        pickCyclically([0.3, 0.45, 0.6], index),
+      ),
       hasFlaw: true,
     })),
   );

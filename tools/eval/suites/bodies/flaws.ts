@@ -2,11 +2,12 @@ import type { FlawCode } from '@winnow/contract';
 
 import type { Data } from '../../data';
 import { flawRows } from '../../figures';
+import { listPeoplePhotos } from '../../selection';
 import type { Row, Suite } from '../../suite';
 import { createClutterSamples, createHeadObjectSamples, createStrangerSamples } from './composites';
 import { createCropSamples } from './crops';
 import labels from './labels.json';
-import { listPeoplePhotos, selectPhotos, type FlawSample } from './photos';
+import { selectPhotos, type FlawSample } from './photos';
 
 interface Evaluation {
   flaw: FlawCode;

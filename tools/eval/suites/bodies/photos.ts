@@ -14,9 +14,3 @@ export function selectPhotos(data: Data, fileNamesBySet: Record<string, string>)
     return data.photos(set).filter(({ name }) => names.includes(name));
   });
 }
-
-export const listFrontPortraits = (data: Data): LabelledPhoto[] =>
-  data.photos('portraits-london').filter(({ label }) => label.view === 'front');
-
-export const listPeoplePhotos = (data: Data): LabelledPhoto[] =>
-  data.photos('content-type').filter(({ label }) => ['single', 'group'].includes(label.content_type));

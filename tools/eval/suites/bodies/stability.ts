@@ -5,9 +5,10 @@ import { CAUSES } from '../../../../server/judge/causes';
 import { sum } from '../../../../server/numbers';
 import { blurred, darkened } from '../../../../test/photos';
 import { shareOf } from '../../figures';
+import { listFrontPortraits } from '../../selection';
 import type { Context, Row, Suite } from '../../suite';
 import labels from './labels.json';
-import { listFrontPortraits, selectPhotos } from './photos';
+import { selectPhotos } from './photos';
 
 const BODY_FLAWS: FlawCode[] = [
   'posture',

@@ -1,6 +1,7 @@
 import { darkenMidtones, reduceContrast, shadeFace } from '../../../../test/degradations';
 import { tinted } from '../../../../test/photos';
 import type { Data, LabelledPhoto } from '../../data';
+import { listFrontPortraits } from '../../selection';
 import type { Context, Suite } from '../../suite';
 import { sampleEvenly, selectGoodPhotos } from './photos';
 import { measurePsnrGain, runTrials, scoreTrials } from './trials';
@@ -16,7 +17,7 @@ const CAST_GAINS: [number, number, number][] = [
 const addCast = (jpeg: Uint8Array, index: number) => tinted(jpeg, CAST_GAINS[index % CAST_GAINS.length]);
 
 function selectPortraits(data: Data): LabelledPhoto[] {
-  const frontViews = data.photos('portraits-london').filter(({ label }) => label.view === 'front');
+  const frontViews = listFrontPortraits(data);
   return [
     ...sampleEvenly(frontViews, 16),
     ...sampleEvenly(data.photos('portrait-rankings'), 4),

@@ -3,6 +3,7 @@ import sharp from 'sharp';
 import { asCopy } from '../../../../test/photos';
 import type { LabelledPhoto } from '../../data';
 import { shareOf } from '../../figures';
+import { listFrontPortraits } from '../../selection';
 import type { Tile } from '../../sheet';
 import type { Context, Row, Suite } from '../../suite';
 
@@ -70,9 +71,7 @@ async function evaluateMatching(context: Context): Promise<Row[]> {
   const groupPairs = await listGroupPairs(context);
   const mirroredPairs = await Promise.all(groupPairs.map(mirrorSecondPhoto));
   const shootPairs = pairHalves(data.photos('portrait-rankings'));
-  const studioPairs = pairNeighbours(
-    data.photos('portraits-london').filter(({ label }) => label.view === 'front'),
-  );
+  const studioPairs = pairNeighbours(listFrontPortraits(data));
   const onePersonPairs = studioPairs.filter(([first, second]) => first.label.person === second.label.person);
   const twoPeoplePairs = studioPairs.filter((pair) => !onePersonPairs.includes(pair));
   const unrelatedPairs = pairNeighbours(

@@ -6,6 +6,7 @@ import { blurred, darkened, tinted } from '../../../../test/photos';
 import { createMotionBlurredCopy } from '../../../../test/sceneVariants';
 import type { LabelledPhoto } from '../../data';
 import { flawRows, type FlawCase } from '../../figures';
+import { listFrontPortraits } from '../../selection';
 import type { Context, Row, Suite } from '../../suite';
 import { judgeEachPhoto, resizePhoto } from './judgedPhotos';
 
@@ -93,7 +94,7 @@ async function evaluateForcedSmiles(context: Context, photos: LabelledPhoto[]): 
 export const COMPOSITES_SUITE: Suite = {
   name: 'portrait-composites',
   async run(context) {
-    const frontViews = context.data.photos('portraits-london').filter(({ label }) => label.view === 'front');
+    const frontViews = listFrontPortraits(context.data);
     return [
       ...(await evaluateEdits(context, frontViews)),
       ...(await evaluateForcedSmiles(context, frontViews)),

@@ -1,5 +1,6 @@
 import type { FlawCode } from '@winnow/contract';
 
+import { listPeoplePhotos } from '../../selection';
 import type { Context, Row, Suite } from '../../suite';
 import { computeFlagRate, hasAnyFlaw, judgeEachPhoto } from './judgedPhotos';
 
@@ -9,9 +10,7 @@ const FACES_PER_GROUP = 30;
 
 async function evaluateOrdinaryPhotos(context: Context): Promise<Row[]> {
   const { data } = context;
-  const peoplePhotos = data
-    .photos('content-type')
-    .filter(({ label }) => ['single', 'group'].includes(label.content_type));
+  const peoplePhotos = listPeoplePhotos(data);
   const judgedPhotos = await judgeEachPhoto(context, [...peoplePhotos, ...data.photos('phone-series')]);
   const photos = judgedPhotos.filter(({ result }) => result.face !== null);
   await context.sheet(

@@ -12,6 +12,7 @@ import {
 } from '../../../../test/sceneVariants';
 import type { LabelledPhoto } from '../../data';
 import { plainSharpness, shareOf } from '../../figures';
+import { pickCyclically } from '../../selection';
 import type { Context, Row, Suite } from '../../suite';
 import { listLandscapes, listMixedPhotos } from './photos';
 
@@ -22,8 +23,6 @@ interface Degradation {
   expectedReason: RegExp;
   floors: { wins: number; reasons: number };
 }
-
-const pickCyclically = <T>(options: T[], index: number): T => options[index % options.length];
 
 const TINTS: [number, number, number][] = [
   [1.15, 1, 0.7],

@@ -6,6 +6,7 @@ import { darkened } from '../../../../test/photos';
 import { createShiftedPair } from '../../../../test/sceneVariants';
 import type { LabelledPhoto } from '../../data';
 import { shareOf } from '../../figures';
+import { listFrontPortraits } from '../../selection';
 import type { Context, Suite } from '../../suite';
 import { listMixedPhotos } from './photos';
 
@@ -89,7 +90,7 @@ export const DUPLICATES_SUITE: Suite = {
         .series('holidays-scenes')
         .map(async ([photo]) => ({ ...photo, jpeg: await darkened(photo.jpeg, 0.08) })),
     );
-    const studioPortraits = data.photos('portraits-london').filter(({ label }) => label.view === 'front');
+    const studioPortraits = listFrontPortraits(data);
     const originals = listMixedPhotos(data).map(({ jpeg }) => jpeg);
     const shiftedPairs = await Promise.all(originals.map((jpeg) => createShiftedPair(jpeg)));
     const recompressedPairs = await Promise.all(
