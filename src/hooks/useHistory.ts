@@ -1,3 +1,4 @@
+import { useCallback } from 'react';
 import { useShallow } from 'zustand/react/shallow';
 
 import { useServices } from '@/services/context';
@@ -12,7 +13,7 @@ export function useHistory() {
   );
   return {
     ids,
-    remove: (id: string) => removeComparison(files, id),
+    remove: useCallback((id: string) => removeComparison(files, id), [files]),
     clear: () => pruneHistory(files, 0),
     async setLimit(historyLimit: number) {
       await changeSettings({ historyLimit });

@@ -1,3 +1,4 @@
+import { useCallback } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { confirm, showToast, toastFailure, useAnnounce } from '@/components/ui';
@@ -8,13 +9,18 @@ import { useHistory } from './useHistory';
 export function useHistoryActions() {
   const { t } = useTranslation();
   const announce = useAnnounce();
-  const { ids, ...history } = useHistory();
+  const { ids, remove, ...history } = useHistory();
   const showFailure = toastFailure(t('common.notSaved'));
 
   return {
     ids,
 
-    remove: (id: string) => history.remove(id).then(() => announce(t('history.deleted')), showFailure),
+    /** Keeps its identity between renders, so that the memoized rows can take it as a prop. */
+    remove: useCallback(
+      (id: string) =>
+        remove(id).then(() => announce(t('history.deleted')), toastFailure(t('common.notSaved'))),
+      [remove, announce, t],
+    ),
 
     async clear() {
       const isConfirmed = await confirm({

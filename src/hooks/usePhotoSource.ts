@@ -1,21 +1,21 @@
 import { useEffect, useState } from 'react';
 
 import { useServices } from '@/services/context';
-import { locateFile, locateOriginal } from '@/store/photoFiles';
+import { locateOriginal } from '@/store/photoFiles';
+import { refreshThumbnailUri, useThumbnailStore } from '@/store/thumbnailStore';
 import type { ComparedPhoto, Original } from '@/types';
 
 const CHECKING = { state: 'checking' } as const;
 
-/** The address of the 256 px copy: undefined while it is looked up, and null if it is lost. */
+/** The URI of the 256 px copy: undefined until its first lookup ends, and null if the file is missing. */
 export function useThumbnail({ thumbPath }: ComparedPhoto): string | null | undefined {
   const { files } = useServices();
-  const [found, setFound] = useState<Partial<Record<string, string | null>>>({});
 
   useEffect(() => {
-    void locateFile(files, thumbPath).then((uri) => setFound((known) => ({ ...known, [thumbPath]: uri })));
+    void refreshThumbnailUri(files, thumbPath);
   }, [files, thumbPath]);
 
-  return found[thumbPath];
+  return useThumbnailStore((urisByPath) => urisByPath[thumbPath]);
 }
 
 /** Whether the original is still there, kept up to date as the gallery changes. */

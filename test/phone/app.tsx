@@ -21,6 +21,7 @@ import { tidyHistory, useHistoryStore } from '@/store/historyStore';
 import { useRunStore } from '@/store/runStore';
 import { useSelectionStore } from '@/store/selectionStore';
 import { useSettingsStore } from '@/store/settingsStore';
+import { useThumbnailStore } from '@/store/thumbnailStore';
 import { useUsageStore } from '@/store/usageStore';
 
 import { startFakeServer, type FakeServer } from '../fakeServer';
@@ -73,9 +74,10 @@ export function resetStores() {
     useRunStore,
     useSelectionStore,
     useSettingsStore,
+    useThumbnailStore,
     useUsageStore,
   ];
-  for (const store of stores) store.setState(store.getInitialState());
+  for (const store of stores) store.setState(store.getInitialState(), true);
   Object.assign(device, { storage, writesLeft });
 }
 

@@ -25,7 +25,7 @@ export function HistoryList() {
       keyExtractor={(id) => id}
       renderItem={({ item: id }) => (
         <View style={styles.row}>
-          <HistoryRow id={id} onDelete={() => remove(id)} />
+          <HistoryRow id={id} onDelete={remove} />
         </View>
       )}
       initialNumToRender={ROWS_PER_BATCH}

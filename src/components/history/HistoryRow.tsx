@@ -1,3 +1,4 @@
+import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
@@ -10,10 +11,11 @@ import { SwipeToDelete } from './SwipeToDelete';
 import { useSummary } from './useSummary';
 
 interface Deletable {
-  onDelete: () => Promise<void>;
+  onDelete: (id: string) => Promise<void>;
 }
 
-export function HistoryRow({ id, onDelete }: Deletable & { id: string }) {
+/** Memoized, because the list renders again for each batch of rows that it mounts. */
+export const HistoryRow = memo(function HistoryRow({ id, onDelete }: Deletable & { id: string }) {
   const { comparison } = useComparison(id);
   if (comparison) return <Summary comparison={comparison} onDelete={onDelete} />;
   return (
@@ -23,7 +25,7 @@ export function HistoryRow({ id, onDelete }: Deletable & { id: string }) {
       </View>
     </Card>
   );
-}
+});
 
 function Summary({ comparison, onDelete }: Deletable & { comparison: Comparison }) {
   const { t } = useTranslation();
@@ -36,11 +38,11 @@ function Summary({ comparison, onDelete }: Deletable & { comparison: Comparison 
       confirmLabel: t('history.delete'),
       destructive: true,
     });
-    if (isSure) await onDelete();
+    if (isSure) await onDelete(comparison.id);
   }
 
   return (
-    <SwipeToDelete onDelete={onDelete}>
+    <SwipeToDelete onDelete={() => onDelete(comparison.id)}>
       <Card testID="history-row" style={styles.card}>
         <Tappable aria-label={spoken} onPress={open} style={styles.summary}>
           <Thumbnail uri={thumbnailUri} style={styles.photo} />
