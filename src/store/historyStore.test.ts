@@ -10,7 +10,7 @@ import { appFiles, writeToCache } from '../../test/phone/disk';
 import { usePhotoSource } from '../../test/phone/photoSource';
 import format1 from '../../test/stored/format-1.json';
 import { useEntitlementStore } from './entitlementStore';
-import { setMyPick } from './historyStore';
+import { pruneHistory, saveComparison, setMyPick } from './historyStore';
 import { cancelRun } from './runStore';
 import { changeSettings, useSettingsStore } from './settingsStore';
 import { useUsageStore } from './usageStore';
@@ -130,6 +130,16 @@ describe('the history', () => {
     expect(appFiles()).toEqual([]);
   });
 
+  test('lists no directory when there is nothing to prune', async () => {
+    storeRecords(2);
+    await launchApp();
+    const list = jest.fn(phoneServices.files.list);
+
+    await act(() => pruneHistory({ ...phoneServices.files, list }, 2));
+
+    expect(list).not.toHaveBeenCalled();
+  });
+
   test('caps its copies of originals, dropping the oldest losers first', async () => {
     device.access = 'none';
     const locate = async (path) => (await phoneServices.files.locate(path)) && { bytes: 80 * 1024 * 1024 };
@@ -160,6 +170,16 @@ describe('a full disk', () => {
       }
     },
   );
+
+  test('deletes the files that a failed save had copied', async () => {
+    await launchApp();
+    device.writesLeft = 0;
+    const sources = { [PLAIN.photos[0].thumbPath]: writeToCache('Temporary', 'jpg', '') };
+
+    await act(() => saveComparison(phoneServices.files, { comparison: PLAIN, sources }));
+
+    expect(filesOf(PLAIN)).toEqual([]);
+  });
 
   test('does not accumulate the temporary files of unsaved results', async () => {
     Object.assign(device, { access: 'none', writesLeft: 0 });

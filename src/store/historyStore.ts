@@ -61,24 +61,25 @@ const tidy = (files: Files) => removeOrphans(files).catch(logFailure('Deleting o
 export const tidyHistory = (files: Files): Promise<void> => inTurn(() => tidy(files));
 
 /** Records go before their files, so an interruption leaves only orphans, which the next launch deletes. */
-const removeWhere = (files: Files, isDoomed: (key: RecordKey, index: number) => boolean) =>
+const removeMatchingRecords = (files: Files, isMatch: (key: RecordKey, index: number) => boolean) =>
   inTurn(async () => {
-    const doomed = getState().keys.filter(isDoomed);
-    await removeRecords(doomed);
-    const stays = (id: string) => !doomed.some((key) => key.id === id);
+    const removedKeys = getState().keys.filter(isMatch);
+    if (removedKeys.length === 0) return;
+    await removeRecords(removedKeys);
+    const isKept = (id: string) => !removedKeys.some((key) => key.id === id);
     setState(({ keys, records }) => ({
-      keys: keys.filter(({ id }) => stays(id)),
-      records: Object.fromEntries(Object.entries(records).filter(([id]) => stays(id))),
+      keys: keys.filter(({ id }) => isKept(id)),
+      records: Object.fromEntries(Object.entries(records).filter(([id]) => isKept(id))),
     }));
     await tidy(files);
   });
 
 export const removeComparison = (files: Files, id: string): Promise<void> =>
-  removeWhere(files, (key) => key.id === id);
+  removeMatchingRecords(files, (key) => key.id === id);
 
 /** Removes all but the newest `limit` comparisons, with their files. */
 export const pruneHistory = (files: Files, limit: number): Promise<void> =>
-  removeWhere(files, (_key, index) => index >= limit);
+  removeMatchingRecords(files, (_key, index) => index >= limit);
 
 export const capKeptOriginals = (files: Files): Promise<void> => inTurn(() => capOriginals(files));
 
@@ -95,6 +96,7 @@ export const saveComparison = (files: Files, { comparison, sources }: FinishedRu
     } catch (error) {
       logFailure('Saving a comparison')(error);
       setState({ unsaved: { comparison, sources } });
+      await tidy(files);
     }
   });
 
