@@ -1,4 +1,4 @@
 export type { Tint } from './colors';
 export { duration, radius, size, space } from './measure';
-export { textStyle, type FontWeight, type TextVariant } from './typography';
+export { getLineHeight, textStyle, type FontWeight, type TextVariant } from './typography';
 export { ThemeContext, themedStyles, THEMES, useTheme } from './useTheme';

@@ -49,13 +49,18 @@ const LEAST_LEADING: Record<Script, number> = {
 const TITLE_TRACKING = -0.02;
 const SMALLEST_TITLE = 18;
 
+export function getLineHeight(variant: TextVariant, script: Script): number {
+  const { fontSize, leading } = VARIANTS[variant];
+  return Math.round(fontSize * Math.max(leading, LEAST_LEADING[script]));
+}
+
 export function textStyle(variant: TextVariant, script: Script, weight?: FontWeight): TextStyle {
-  const { fontSize, leading, weight: usualWeight } = VARIANTS[variant];
+  const { fontSize, weight: usualWeight } = VARIANTS[variant];
   const isTight = script === 'alphabetic' && fontSize >= SMALLEST_TITLE;
   return {
     ...FACES[script][weight ?? usualWeight],
     fontSize,
-    lineHeight: Math.round(fontSize * Math.max(leading, LEAST_LEADING[script])),
+    lineHeight: getLineHeight(variant, script),
     letterSpacing: isTight ? fontSize * TITLE_TRACKING : undefined,
   };
 }

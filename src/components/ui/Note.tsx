@@ -1,7 +1,8 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
-import { space } from '@/theme';
+import { detectScript } from '@/i18n/script';
+import { getLineHeight, space } from '@/theme';
 
 import { Icon, type IconName } from './Icon';
 import { MAX_TEXT_SCALE, Text, type Tone } from './Text';
@@ -13,15 +14,13 @@ interface NoteProps {
   centered?: boolean;
 }
 
-/** The line height of `small` text. The icon is centered on the first line. */
-const LINE_HEIGHT = 20;
-
-/** Secondary text with a leading icon. */
+/** Secondary text with a leading icon, which is centered on the first line. */
 export function Note({ icon, text, tone = 'textSecondary', centered }: NoteProps) {
   const textScale = Math.min(useWindowDimensions().fontScale, MAX_TEXT_SCALE);
+  const lineHeight = getLineHeight('small', detectScript(text)) * textScale;
   return (
     <View style={[styles.note, centered && styles.centered]}>
-      <View style={[styles.icon, { height: LINE_HEIGHT * textScale }]}>
+      <View style={[styles.icon, { height: lineHeight }]}>
         <Icon name={icon} size={16} tone={tone} />
       </View>
       <Text variant="small" tone={tone} style={styles.text}>
