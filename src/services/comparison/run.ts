@@ -2,6 +2,7 @@ import type { Purpose } from '@winnow/contract';
 
 import { requestComparison } from '@/api/compare';
 import type { Comparison, PickedPhoto } from '@/types';
+import { settleAll } from '@/utils/settleAll';
 
 import { discardAll } from '../discardAll';
 import type { DeviceServices } from '../types';
@@ -64,9 +65,7 @@ export async function runComparison(
       const tasks = numberedPhotos
         .slice(offset, offset + batchSize)
         .map((photo) => preparePhoto({ imaging, faces }, photo, temporaryUris));
-      // If one task fails, the other must finish writing before the temporary files are deleted.
-      await Promise.allSettled(tasks);
-      prepared.push(...(await Promise.all(tasks)));
+      prepared.push(...(await settleAll(tasks)));
     }
 
     const checked: CheckedPhoto[] = [];

@@ -1,6 +1,7 @@
 import { requestEnhancement } from '@/api/enhance';
 import { ApiError } from '@/api/errors';
 import type { ImageFile, Size } from '@/types';
+import { settleAll } from '@/utils/settleAll';
 
 import { UPLOAD_COPY } from '../copies';
 import type { CopySpec, DeviceServices } from '../types';
@@ -57,13 +58,10 @@ export async function prepareRenderInputs(job: EnhanceJob, limits: SizeLimits): 
 
   try {
     const before = await saveCopy(UPLOAD_COPY);
-    const tasks = [
+    const [after, fullSize] = await settleAll([
       fetchEnhancedCopy(job, before),
       saveCopy({ side: computeMaxOutputSide(original, limits), quality: 1 }),
-    ];
-    // If one task fails, the other must still register its file before the caller cleans up.
-    await Promise.allSettled(tasks);
-    const [after, fullSize] = await Promise.all(tasks);
+    ]);
     const isReduced = fullSize.width < original.width || fullSize.height < original.height;
     return { before, after, fullSize, isReduced };
   } finally {
