@@ -10,7 +10,7 @@ const MAX_OTHER_POINTS = 15;
 /** In degrees: most handheld photos are level to within the first. */
 const UNNOTICEABLE_ROLL = 1.2;
 const SEVERE_ROLL = 8;
-/** Between these scores, the accuracy in telling a tilted copy from its original rises from 89% to 96%. */
+/** Between these scores, the accuracy in telling a tilted frame from a level one rises from 70% to 95%. */
 const WEAK_EVIDENCE = 0.2;
 const STRONG_EVIDENCE = 0.8;
 /** A photo with no other frame needs this much evidence, which a sloping hill or road seldom gives. */

@@ -20,6 +20,8 @@ interface Degradation {
   name: string;
   /** `index` is the photo's, and selects the strength. */
   createCopy(jpeg: Uint8Array, index: number): Promise<Buffer>;
+  /** The frame that should win. Defaults to the original. */
+  createReference?(jpeg: Uint8Array, index: number): Promise<Buffer>;
   expectedReason: RegExp;
   floors: { wins: number; reasons: number };
 }
@@ -84,12 +86,25 @@ const TECHNICAL_DEGRADATIONS: Degradation[] = [
 const TILT_ANGLES = [3, -4, 5, -6, 7, -8, -3, 4, -5, 6, -7, 8];
 const OBSTRUCTIONS: Obstruction[] = ['finger', 'post', 'passerBy'];
 
+/** Rotates by half the angle, and then onwards (1) or back (−1), so that both results are equally soft. */
+async function rotateTwice(jpeg: Uint8Array, index: number, direction: 1 | -1): Promise<Buffer> {
+  const halfAngle = pickCyclically(TILT_ANGLES, index) / 2;
+  return createTiltedCopy(await createTiltedCopy(jpeg, halfAngle), direction * halfAngle);
+}
+
 const LANDSCAPE_DEGRADATIONS: Degradation[] = [
   {
     name: 'tilted',
     createCopy: (jpeg, index) => createTiltedCopy(jpeg, pickCyclically(TILT_ANGLES, index)),
     expectedReason: /tilted/,
     floors: { wins: 0.95, reasons: 0.64 },
+  },
+  {
+    name: 'equally resampled tilted',
+    createCopy: (jpeg, index) => rotateTwice(jpeg, index, 1),
+    createReference: (jpeg, index) => rotateTwice(jpeg, index, -1),
+    expectedReason: /tilted/,
+    floors: { wins: 0.76, reasons: 0.64 },
   },
   {
     name: 'blown-sky',
@@ -113,10 +128,11 @@ async function evaluateDegradations(
   target: number,
 ): Promise<Row[]> {
   const rows: Row[] = [];
-  for (const { name, createCopy, expectedReason, floors } of degradations) {
+  for (const { name, createCopy, createReference, expectedReason, floors } of degradations) {
     const runs = await Promise.all(
       photos.map(async (photo, photoIndex) => {
-        const pair = [photo.jpeg, await createCopy(photo.jpeg, photoIndex)];
+        const reference = (await createReference?.(photo.jpeg, photoIndex)) ?? photo.jpeg;
+        const pair = [reference, await createCopy(photo.jpeg, photoIndex)];
         const results = await engine.judge(pair);
         const isWin = results[0].rank === 1;
         return {
