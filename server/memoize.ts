@@ -11,13 +11,3 @@ export function memoizeByIdentity<Key extends object, Result>(
     return result;
   };
 }
-
-/** `memoizeByIdentity` for an ordered pair of keys. */
-export function memoizeByPair<Key extends object, Result>(
-  compute: (first: Key, second: Key) => Result,
-): (first: Key, second: Key) => Result {
-  const getPartial = memoizeByIdentity((first: Key) =>
-    memoizeByIdentity((second: Key) => compute(first, second)),
-  );
-  return (first, second) => getPartial(first)(second);
-}

@@ -2,16 +2,8 @@ import sharp from 'sharp';
 
 import type { Box } from '../server/geometry';
 import { ramp } from '../server/numbers';
+import { mapLevels } from './mapLevels';
 import { asCopy } from './photos';
-
-async function mapLevels(jpeg: Uint8Array, mapLevel: (level: number, x: number, y: number) => number) {
-  const { data, info } = await sharp(jpeg).raw().toBuffer({ resolveWithObject: true });
-  const levels = new Uint8ClampedArray(data).map((level, offset) => {
-    const pixelIndex = Math.floor(offset / info.channels);
-    return mapLevel(level, pixelIndex % info.width, Math.floor(pixelIndex / info.width));
-  });
-  return asCopy(sharp(levels, { raw: info }));
-}
 
 /** Darkens the midtones with a gamma of 2.2. */
 export const darkenMidtones = (jpeg: Uint8Array): Promise<Buffer> =>

@@ -2,20 +2,8 @@ import { createHash } from 'node:crypto';
 
 import sharp, { type Region } from 'sharp';
 
+import { mapLevels } from './mapLevels';
 import { asCopy } from './photos';
-
-async function mapLevels(
-  photo: Uint8Array,
-  mapLevel: (level: number, pixelIndex: number, y: number) => number,
-) {
-  const { data, info } = await sharp(photo).toColourspace('srgb').raw().toBuffer({ resolveWithObject: true });
-  const levels = new Uint8ClampedArray(data.length);
-  for (let offset = 0; offset < data.length; offset++) {
-    const pixelIndex = Math.floor(offset / info.channels);
-    levels[offset] = mapLevel(data[offset], pixelIndex, Math.floor(pixelIndex / info.width));
-  }
-  return asCopy(sharp(levels, { raw: info }));
-}
 
 async function toPixelRegion(photo: Uint8Array, fractions: Region): Promise<Region> {
   const { width, height } = await sharp(photo).metadata();
@@ -57,7 +45,7 @@ export async function createTiltedCopy(photo: Uint8Array, angleDegrees: number):
 /** The top 30% is amplified until it clips, and the gain fades out by half the height. */
 export async function createBlownSkyCopy(photo: Uint8Array): Promise<Buffer> {
   const { height } = await sharp(photo).metadata();
-  return mapLevels(photo, (level, _pixelIndex, y) => {
+  return mapLevels(photo, (level, _x, y) => {
     const strength = Math.min(1, Math.max(0, (0.5 - y / height) / 0.2));
     return level + strength * (level + 70);
   });
@@ -91,10 +79,10 @@ export async function createNoisyCopy(photo: Uint8Array, standardDeviation = 14)
   const { width, height } = await sharp(photo).metadata();
   const randomBytes = createHash('shake256', { outputLength: 2 * width * height }).digest();
   const scale = (standardDeviation * Math.sqrt(6)) / 256;
-  return mapLevels(
-    photo,
-    (level, index) => level + scale * (randomBytes[2 * index] - randomBytes[2 * index + 1]),
-  );
+  return mapLevels(photo, (level, x, y) => {
+    const offset = 2 * (y * width + x);
+    return level + scale * (randomBytes[offset] - randomBytes[offset + 1]);
+  });
 }
 
 export const createWashedOutCopy = (photo: Uint8Array): Promise<Buffer> =>

@@ -1,6 +1,6 @@
+import type { Tint } from '../vision/colourSpace';
 import { measureFaces } from '../vision/faces';
 import type { Image, Pixels } from '../vision/image';
-import type { Tint } from './colour';
 import { computeFlatness } from './contrast';
 import { estimateExposureCorrection, type ExposureCorrection } from './exposure';
 import { computeDullness } from './retouch';

@@ -1,6 +1,6 @@
+import { CHANNELS, computeLuma, projectTint, type Tint } from '../vision/colourSpace';
+import { computeHistogram, findQuantile } from '../vision/histogram';
 import type { Pixels } from '../vision/image';
-import { CHANNELS, computeLuma, projectTint, type Tint } from './colour';
-import { computeHistogram, findQuantile } from './histogram';
 
 interface TintSample {
   tint: Tint;

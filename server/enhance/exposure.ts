@@ -1,9 +1,9 @@
 import { ramp } from '../numbers';
+import { hasSkinHue } from '../vision/colourSpace';
+import { computeMeanLevel } from '../vision/histogram';
 import type { Pixels } from '../vision/image';
-import { hasSkinHue } from './colour';
 import type { ToneCurve } from './curves';
 import { extractExposureFeatures } from './exposureFeatures';
-import { computeMeanLevel } from './histogram';
 import { runNetwork } from './network';
 import type { Statistics } from './statistics';
 import type { Subject } from './subject';

@@ -1,7 +1,7 @@
 import { mean } from '../numbers';
+import { computeLuma } from '../vision/colourSpace';
+import { computeHistogram, findQuantile } from '../vision/histogram';
 import type { Pixels } from '../vision/image';
-import { computeLuma } from './colour';
-import { computeHistogram, findQuantile } from './histogram';
 
 /** Added to levels before a ratio or a logarithm, so that quantisation noise near black does not dominate. */
 const NOISE_LEVEL = 4;

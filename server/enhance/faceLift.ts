@@ -1,8 +1,8 @@
 import { applyCurves, type Curves } from '@winnow/contract';
 
 import { ramp } from '../numbers';
+import { computeLuma } from '../vision/colourSpace';
 import type { Image } from '../vision/image';
-import { computeLuma } from './colour';
 import { visitFaceRegion } from './faceRegion';
 import type { Subject } from './subject';
 

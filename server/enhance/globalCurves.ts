@@ -1,9 +1,9 @@
 import { applyCurves, type Curves } from '@winnow/contract';
 
 import { median, ramp } from '../numbers';
+import { computeLuma, convertTintToGains } from '../vision/colourSpace';
 import type { Pixels } from '../vision/image';
 import type { Analysis } from './analysis';
-import { computeLuma, convertTintToGains } from './colour';
 import { createContrastCurve } from './contrast';
 import { blendCurves, createChannelCurves } from './curves';
 import { predictRetouchCurves } from './retouch';

@@ -2,8 +2,8 @@ import { applyCurves } from '@winnow/contract';
 import sharp from 'sharp';
 
 import { ramp } from '../numbers';
+import { computeLuma } from '../vision/colourSpace';
 import type { Pixels } from '../vision/image';
-import { computeLuma } from './colour';
 import type { Edit } from './edit';
 
 /** Reds and oranges get this fraction of the vibrance, which keeps skin from turning orange. */

@@ -2,11 +2,11 @@ import { fitCurves, type Curves } from '@winnow/contract';
 
 import { RETOUCH } from '../models/specs/retouch';
 import { mean, ramp } from '../numbers';
+import { CHANNELS } from '../vision/colourSpace';
+import { findQuantile } from '../vision/histogram';
 import type { Pixels } from '../vision/image';
 import { loadModel } from '../vision/model';
-import { CHANNELS } from './colour';
 import { composeCurves, type ToneCurve } from './curves';
-import { findQuantile } from './histogram';
 import type { Statistics } from './statistics';
 import { createThumbnail } from './thumbnail';
 

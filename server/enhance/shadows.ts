@@ -1,7 +1,7 @@
 import { ramp, sum } from '../numbers';
+import { computeLuma, hasSkinHue } from '../vision/colourSpace';
+import { findQuantile } from '../vision/histogram';
 import type { Pixels } from '../vision/image';
-import { computeLuma, hasSkinHue } from './colour';
-import { findQuantile } from './histogram';
 import type { Statistics } from './statistics';
 import type { Subject } from './subject';
 

@@ -1,5 +1,5 @@
+import { computeHistogram, computeMeanLevel, findQuantile, type Histogram } from '../vision/histogram';
 import type { Image } from '../vision/image';
-import { computeHistogram, computeMeanLevel, findQuantile, type Histogram } from './histogram';
 
 /** Levels are from 0 to 255. */
 export interface Statistics {

@@ -1,10 +1,10 @@
 import { boundsOf, boxAround, centre, frameOf, intersection } from '../geometry';
 import { median, computeQuantile, ramp } from '../numbers';
+import { CHANNELS, computeLuma } from '../vision/colourSpace';
 import type { Face } from '../vision/faces';
+import { findQuantile } from '../vision/histogram';
 import type { Image, Pixels } from '../vision/image';
 import { resampleWindow } from '../vision/window';
-import { CHANNELS, computeLuma } from './colour';
-import { findQuantile } from './histogram';
 import type { Statistics } from './statistics';
 
 /** A face and its lighting. */

@@ -1,8 +1,8 @@
 import { clamp, ramp } from '../numbers';
+import { computeLuma, projectTint, type Tint } from '../vision/colourSpace';
+import { findQuantile } from '../vision/histogram';
 import type { Pixels } from '../vision/image';
 import { CAST_UNIT, extractCastFeatures } from './castFeatures';
-import { computeLuma, projectTint, type Tint } from './colour';
-import { findQuantile } from './histogram';
 import { runNetwork } from './network';
 import type { Statistics } from './statistics';
 import CAST_NETWORK from './weights/cast.json';

@@ -2,6 +2,7 @@ import { COPY_SIDE } from '@winnow/contract';
 import sharp from 'sharp';
 
 import type { Size } from '../geometry';
+import { readLumaLevel } from './colourSpace';
 
 // Each worker has one core, and nothing of a photo may outlive its request.
 sharp.concurrency(1);
@@ -31,8 +32,6 @@ export async function decodePhoto(jpeg: Uint8Array, maxSide = COPY_SIDE): Promis
       });
     });
   const luma = new Uint8Array(info.width * info.height);
-  for (let i = 0; i < luma.length; i++) {
-    luma[i] = (77 * rgb[3 * i] + 150 * rgb[3 * i + 1] + 29 * rgb[3 * i + 2] + 128) >> 8;
-  }
+  for (let index = 0; index < luma.length; index++) luma[index] = readLumaLevel(rgb, 3 * index);
   return { width: info.width, height: info.height, rgb, luma };
 }

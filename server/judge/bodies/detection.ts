@@ -26,7 +26,7 @@ export const isConfirmed = (evidence: number, retakeEvidence: number[], noise = 
   smoothAcrossRetakes(evidence, retakeEvidence, noise) >= EVIDENCE_THRESHOLD;
 
 /** Creates a check that runs `detectFlaw` on each subject and divides `points` among the confirmed ones. */
-export function createSubjectCheck(
+export function createBodyCheck(
   cause: Cause,
   points: number,
   detectFlaw: (subject: BodySubject, shot: Shot) => Detection | undefined,

@@ -2,7 +2,7 @@ import { area, boxAround, centre, distance, intersection, type Point } from '../
 import { ramp } from '../../numbers';
 import type { Hand, Side, Skeleton } from '../../vision/bodies';
 import { areVisible, computeElevation, extendForearm } from '../bodies/anatomy';
-import { createSubjectCheck, selectStrongest, type Detection, type Range } from '../bodies/detection';
+import { createBodyCheck, selectStrongest, type Detection, type Range } from '../bodies/detection';
 import type { BodySubject } from '../bodies/subjects';
 import type { Shot } from '../shot';
 
@@ -84,7 +84,7 @@ function detectPalmsOverFace({ sides, head, nose }: Skeleton): Detection[] {
 }
 
 /** A hand on the eyes, nose or mouth. A hand under the chin, in the hair or beside the cheek is a pose. */
-export const checkHandOverFace = createSubjectCheck(
+export const checkHandOverFace = createBodyCheck(
   'hand_over_face',
   OVER_FACE_POINTS,
   (subject, { bodies }) =>
@@ -115,7 +115,7 @@ const listHands = (
   );
 
 /** An empty fist at the end of a hanging arm. */
-export const checkClenchedHands = createSubjectCheck('hand_clenched', FINGER_POINTS, (subject, shot) =>
+export const checkClenchedHands = createBodyCheck('hand_clenched', FINGER_POINTS, (subject, shot) =>
   selectStrongest(
     listHands(subject, shot)
       .filter(({ hand }) => !isHoldingObject(hand, shot))
@@ -132,7 +132,7 @@ export const checkClenchedHands = createSubjectCheck('hand_clenched', FINGER_POI
 );
 
 /** Straight, spread fingers in mid-air. */
-export const checkSplayedHands = createSubjectCheck('hand_splayed', FINGER_POINTS, (subject, shot) =>
+export const checkSplayedHands = createBodyCheck('hand_splayed', FINGER_POINTS, (subject, shot) =>
   selectStrongest(
     listHands(subject, shot).map(({ hand, arm: { elbow, wrist, hip, knee } }) => ({
       box: hand.box,

@@ -3,7 +3,7 @@ import { maxBy, mean, ramp } from '../../numbers';
 import type { Side, Skeleton } from '../../vision/bodies';
 import { areVisible, computeElevation, computeTorsoLength, extendForearm } from '../bodies/anatomy';
 import {
-  createSubjectCheck,
+  createBodyCheck,
   EVIDENCE_THRESHOLD,
   selectStrongest,
   type Detection,
@@ -118,7 +118,7 @@ export const checkCutFeet: Check = (shot, set) => {
     : [];
 };
 
-export const checkCutHands = createSubjectCheck('hand_cut', HAND_POINTS, (subject, shot) =>
+export const checkCutHands = createBodyCheck('hand_cut', HAND_POINTS, (subject, shot) =>
   listBodySubjects(shot).length > MAX_PORTRAIT_SUBJECTS
     ? undefined
     : detectOnEitherSide(detectCutHand, subject, shot),

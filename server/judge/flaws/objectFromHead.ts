@@ -3,7 +3,7 @@ import { ramp } from '../../numbers';
 import type { Protrusion, Skeleton } from '../../vision/bodies';
 import type { DetectedObject, ObjectKind } from '../../vision/scene';
 import { areVisible } from '../bodies/anatomy';
-import { createSubjectCheck, selectStrongest, type Detection, type Range } from '../bodies/detection';
+import { createBodyCheck, selectStrongest, type Detection, type Range } from '../bodies/detection';
 import { isSameHead, listBodySubjects } from '../bodies/subjects';
 
 const POINTS = 32;
@@ -44,7 +44,7 @@ const hasWristAbove = ({ sides }: Skeleton, head: Box) =>
       areVisible(wrist) && wrist.y < head.y && Math.abs(wrist.x - centre(head).x) < 1.5 * head.width,
   );
 
-export const checkObjectFromHead = createSubjectCheck('object_from_head', POINTS, ({ head }, shot) => {
+export const checkObjectFromHead = createBodyCheck('object_from_head', POINTS, ({ head }, shot) => {
   if (shot.bodies.skeletons.some((skeleton) => hasWristAbove(skeleton, head))) return undefined;
   const divisor = computeGroupDivisor(listBodySubjects(shot).length);
   return selectStrongest([

@@ -27,6 +27,8 @@ export const computeEyeResolution = ({ box }: Face): number => ramp(box.width, 5
 
 export const computeSizeVisibility = ({ box }: Face): number => ramp(box.width, ...FACE_WIDTH_RANGE);
 
+export const computeYawVisibility = ({ head }: Face): number => ramp(Math.abs(head.yaw), ...YAW_RANGE);
+
 function rateSharpness(
   face: Face,
   sharpness: number,
@@ -50,8 +52,5 @@ export function computeDetailVisibility(face: Face, frames: Face[]): number {
 /** 0 for a profile, sunglasses or eyes outside the photo, which no resolution would make readable. */
 export function computeLineOfSight({ face, photo }: Observation): number {
   if (!face.points.eyes.some((eye) => contains(frameOf(photo), eye))) return 0;
-  return Math.min(
-    ramp(Math.abs(face.head.yaw), ...YAW_RANGE),
-    ramp(face.eyes.lensOpacity, ...LENS_OPACITY_RANGE),
-  );
+  return Math.min(computeYawVisibility(face), ramp(face.eyes.lensOpacity, ...LENS_OPACITY_RANGE));
 }

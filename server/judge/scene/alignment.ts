@@ -1,6 +1,6 @@
 import { Matrix, solve } from 'ml-matrix';
 
-import { memoizeByIdentity, memoizeByPair } from '../../memoize';
+import { memoizeByIdentity } from '../../memoize';
 import type { Measurements } from '../../vision/measure';
 import type { SceneMeasurements } from '../../vision/scene';
 import { getGridSide, type SquareGrid } from '../../vision/scene/squareGrid';
@@ -124,34 +124,45 @@ function estimateCoarseTransform(photo: Measurements, other: Measurements): Tran
   return refineAtLevel(photo, other, 'coarse', translation).transform;
 }
 
-function computeAlignment(photo: Measurements, other: Measurements) {
+function computeAlignment(photo: Measurements, other: Measurements): Alignment {
   const [fingerprint, otherFingerprint] = [photo.scene.fingerprint, other.scene.fingerprint];
   const mapping = refineAtLevel(photo, other, 'medium', estimateCoarseTransform(photo, other));
   return {
-    transform: mapping.transform,
+    ...mapping,
     correlation: correlateGrids(fingerprint.medium, warpGrid(otherFingerprint.medium, mapping)),
     fineCorrelation: correlateGrids(fingerprint.fine, warpGrid(otherFingerprint.fine, mapping)),
   };
 }
 
-type Registration = ReturnType<typeof computeAlignment>;
+const invertAlignment = (alignment: Alignment): Alignment => ({
+  ...alignment,
+  size: alignment.otherSize,
+  otherSize: alignment.size,
+  transform: invertTransform(alignment.transform),
+});
 
 /** Keyed by `scene`, which every judging stage's copy of a photo shares. Entries are released with the request. */
-const getRegistrations = memoizeByIdentity<SceneMeasurements, Map<SceneMeasurements, Registration>>(
+const getCachedAlignments = memoizeByIdentity<SceneMeasurements, Map<SceneMeasurements, Alignment>>(
   () => new Map(),
 );
 
 /** Registers `other` to `photo`. Swapping the arguments gives the inverse transform and the same correlation. */
-export const alignPhotos = memoizeByPair((photo: Measurements, other: Measurements): Alignment => {
-  const sizes = { size: photo, otherSize: other };
-  if (photo.hash === other.hash)
-    return { ...sizes, transform: IDENTITY_TRANSFORM, correlation: 1, fineCorrelation: 1 };
-  if (photo.hash > other.hash) {
-    const inverse = alignPhotos(other, photo);
-    return { ...inverse, ...sizes, transform: invertTransform(inverse.transform) };
+export function alignPhotos(photo: Measurements, other: Measurements): Alignment {
+  if (photo.hash === other.hash) {
+    return {
+      size: photo,
+      otherSize: other,
+      transform: IDENTITY_TRANSFORM,
+      correlation: 1,
+      fineCorrelation: 1,
+    };
   }
-  const registrations = getRegistrations(photo.scene);
-  const registration = registrations.get(other.scene) ?? computeAlignment(photo, other);
-  registrations.set(other.scene, registration);
-  return { ...sizes, ...registration };
-});
+  const cachedAlignments = getCachedAlignments(photo.scene);
+  const cachedAlignment = cachedAlignments.get(other.scene);
+  if (cachedAlignment) return cachedAlignment;
+
+  const alignment =
+    photo.hash < other.hash ? computeAlignment(photo, other) : invertAlignment(alignPhotos(other, photo));
+  cachedAlignments.set(other.scene, alignment);
+  return alignment;
+}

@@ -1,4 +1,5 @@
 import { clamp, median } from '../../numbers';
+import { CHANNELS, computeLuma } from '../colourSpace';
 import type { Image } from '../image';
 
 /** The skin tone line of the CbCr plane, as a unit vector. Skin of every colour lies along it in white light. */
@@ -11,10 +12,10 @@ const MONOCHROME_CHROMA = 2;
 
 /** Returns the CbCr distance, in 8-bit levels, from the skin's median colour to the nearest natural skin colour. */
 export function measureSkinCast({ rgb }: Image, skinPixels: number[]): number {
-  const [red, green, blue] = [0, 1, 2].map((channel) =>
+  const [red, green, blue] = CHANNELS.map((channel) =>
     median(skinPixels.map((index) => rgb[3 * index + channel])),
   );
-  const luma = 0.299 * red + 0.587 * green + 0.114 * blue;
+  const luma = computeLuma(red, green, blue);
   const cb = 0.564 * (blue - luma);
   const cr = 0.713 * (red - luma);
   if (Math.hypot(cb, cr) < MONOCHROME_CHROMA) return 0;

@@ -1,4 +1,5 @@
 import { dot, mean, computeQuantile } from '../../numbers';
+import { CHANNELS, projectTint, type Tint } from '../colourSpace';
 import type { Pixels } from '../image';
 
 /** Both values are independent of the exposure gain. */
@@ -19,7 +20,7 @@ const LEVEL_OFFSET = 4;
 
 export function sampleColours({ rgb }: Pixels): ColourSamples {
   const sampleCount = Math.floor(rgb.length / 3 / SAMPLE_STRIDE);
-  const [red, green, blue] = [0, 1, 2].map((channel) =>
+  const [red, green, blue] = CHANNELS.map((channel) =>
     new Float32Array(sampleCount).map((_, index) => rgb[3 * index * SAMPLE_STRIDE + channel]),
   );
   return { red, green, blue };
@@ -34,10 +35,9 @@ export const computeOpponentChannels = ({ red, green, blue }: ColourSamples): Fl
   blue.map((level, index) => (red[index] + green[index]) / 2 - level),
 ];
 
-/** A colour's distance from grey along the warm axis and the green axis. */
-function computeTint(levels: number[]): number[] {
+function computeTint(levels: number[]): Tint {
   const [red, green, blue] = levels.map((level) => Math.log(level + LEVEL_OFFSET));
-  return [(red - blue) / Math.SQRT2, (2 * green - red - blue) / Math.sqrt(6)];
+  return projectTint(red, green, blue);
 }
 
 /** A red wall tints the mean but not the highlights, so only the tint that both share is attributed to the light. */

@@ -1,4 +1,6 @@
 import { mean, ramp } from '../../numbers';
+import { readLumaLevel } from '../colourSpace';
+import { computeMeanLevel, findQuantile } from '../histogram';
 import type { Pixels } from '../image';
 import type { Thumbnail } from './thumbnail';
 
@@ -28,42 +30,33 @@ const MID_GREY = 118;
 /** A phone's screen shows little detail below this. */
 const CRUSHED_LEVEL = 40;
 
-function findPercentile(histogram: Uint32Array, pixelCount: number, percentile: number): number {
-  let level = 0;
-  for (let count = histogram[0]; count < (pixelCount * percentile) / 100; count += histogram[level]) level++;
-  return level;
-}
-
 export function measureExposure({ rgb }: Pixels): Exposure {
-  const pixelCount = rgb.length / 3;
-  const lumaHistogram = new Uint32Array(256);
-  const maxChannelHistogram = new Uint32Array(256);
+  const pixelWeight = 3 / rgb.length;
+  const lumaHistogram = new Float64Array(256);
+  const maxChannelHistogram = new Float64Array(256);
   for (let offset = 0; offset < rgb.length; offset += 3) {
-    lumaHistogram[(77 * rgb[offset] + 150 * rgb[offset + 1] + 29 * rgb[offset + 2] + 128) >> 8]++;
-    maxChannelHistogram[Math.max(rgb[offset], rgb[offset + 1], rgb[offset + 2])]++;
+    lumaHistogram[readLumaLevel(rgb, offset)] += pixelWeight;
+    maxChannelHistogram[Math.max(rgb[offset], rgb[offset + 1], rgb[offset + 2])] += pixelWeight;
   }
-  const findLuma = (percentile: number) => findPercentile(lumaHistogram, pixelCount, percentile);
-  const computeMean = (mapLevel: (level: number) => number, histogram = lumaHistogram) =>
-    histogram.reduce((total, count, level) => total + count * mapLevel(level), 0) / pixelCount;
-  const whiteLevel = findPercentile(maxChannelHistogram, pixelCount, 99.5);
-  const meanLuma = computeMean((luma) => luma);
+  const whiteLevel = findQuantile(maxChannelHistogram, 0.995);
+  const meanLuma = computeMeanLevel(lumaHistogram);
   const countClipped = (level: number) => Number(level > whiteLevel * CLIPPING_RATIO);
   return {
     meanLuma,
-    lumaDeviation: Math.sqrt(computeMean((luma) => (luma - meanLuma) ** 2)),
+    lumaDeviation: Math.sqrt(computeMeanLevel(lumaHistogram, (luma) => (luma - meanLuma) ** 2)),
     lumaPercentiles: {
-      1: findLuma(1),
-      10: findLuma(10),
-      50: findLuma(50),
-      90: findLuma(90),
-      99: findLuma(99),
+      1: findQuantile(lumaHistogram, 0.01),
+      10: findQuantile(lumaHistogram, 0.1),
+      50: findQuantile(lumaHistogram, 0.5),
+      90: findQuantile(lumaHistogram, 0.9),
+      99: findQuantile(lumaHistogram, 0.99),
     },
     whiteLevel,
-    peakLevel: findPercentile(maxChannelHistogram, pixelCount, 99.95),
-    clippedFraction: computeMean(countClipped),
-    channelClippedFraction: computeMean(countClipped, maxChannelHistogram),
-    shadowDepth: computeMean((luma) => ramp(luma, MID_GREY, 0)),
-    crushedDepth: computeMean((luma) => ramp(luma, CRUSHED_LEVEL, 0)),
+    peakLevel: findQuantile(maxChannelHistogram, 0.9995),
+    clippedFraction: computeMeanLevel(lumaHistogram, countClipped),
+    channelClippedFraction: computeMeanLevel(maxChannelHistogram, countClipped),
+    shadowDepth: computeMeanLevel(lumaHistogram, (luma) => ramp(luma, MID_GREY, 0)),
+    crushedDepth: computeMeanLevel(lumaHistogram, (luma) => ramp(luma, CRUSHED_LEVEL, 0)),
   };
 }
 

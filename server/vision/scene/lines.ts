@@ -3,98 +3,117 @@ import { degrees } from '../../numbers';
 import type { Pixels } from '../image';
 
 /** A straight edge that runs roughly along one of the photo's axes. */
-export interface Line {
+interface Line {
   /** Degrees clockwise from that axis. */
-  lean: number;
+  angle: number;
   /** In pixels of the preview. */
   length: number;
-  /** Where it lies across the axis, from −1 to 1. */
+  /** Its position across the axis, from −1 to 1. */
   offset: number;
 }
 
-/** Summed over three pixels: a step of four levels, which a hazy horizon still has. */
-const MIN_STEP = 12;
-const MIN_LENGTH = 10;
-/** How many pixels an edge may stray from straight before it counts as two. */
-const MAX_BOW = 1.2;
+/** The sub-pixel position across an axis, for each consecutive pixel along it. */
+type Edge = number[];
 
-/** Follows edges along one axis. Each is its first place along the axis, and its places across from there. */
-function traceEdges(rgb: Uint8Array, length: number, breadth: number, along: number, across: number) {
-  const edges: { start: number; places: number[] }[] = [];
-  // The exact place of each edge point, negative where the edge darkens.
+/** Summed over three pixels: a step of four levels, which a hazy horizon still has. */
+const MIN_GRADIENT = 12;
+const MIN_LENGTH = 10;
+/** In pixels. An edge that deviates more from a straight line is split. */
+const MAX_DEVIATION = 1.2;
+
+/** Returns the sub-pixel position of each peak of the green gradient, with the gradient's sign, and 0 elsewhere. */
+function findEdgePoints(
+  rgb: Uint8Array,
+  length: number,
+  breadth: number,
+  alongStride: number,
+  acrossStride: number,
+) {
   const points = new Float32Array((length + 1) * breadth);
-  const steps = new Int16Array(breadth);
+  const gradients = new Int16Array(breadth);
   for (let u = 1; u < length - 1; u++) {
-    for (let v = 1, at = u * along + across + 1; v < breadth - 1; v++, at += across) {
-      const after = at + across;
-      const before = at - across;
-      steps[v] =
-        rgb[after - along] +
+    for (let v = 1; v < breadth - 1; v++) {
+      const before = u * alongStride + (v - 1) * acrossStride + 1;
+      const after = before + 2 * acrossStride;
+      gradients[v] =
+        rgb[after - alongStride] +
         rgb[after] +
-        rgb[after + along] -
-        rgb[before - along] -
+        rgb[after + alongStride] -
+        rgb[before - alongStride] -
         rgb[before] -
-        rgb[before + along];
+        rgb[before + alongStride];
     }
     for (let v = 2; v < breadth - 2; v++) {
-      const step = steps[v];
-      const rise = step - steps[v - 1];
-      const fall = step - steps[v + 1];
-      if (step >= MIN_STEP ? rise > 0 && fall >= 0 : step <= -MIN_STEP && rise < 0 && fall <= 0) {
-        points[u * breadth + v] = Math.sign(step) * (v + (rise - fall) / (2 * (rise + fall)));
+      const gradient = gradients[v];
+      const rise = gradient - gradients[v - 1];
+      const fall = gradient - gradients[v + 1];
+      const isMaximum = gradient >= MIN_GRADIENT && rise > 0 && fall >= 0;
+      const isMinimum = gradient <= -MIN_GRADIENT && rise < 0 && fall <= 0;
+      if (isMaximum || isMinimum) {
+        points[u * breadth + v] = Math.sign(gradient) * (v + (rise - fall) / (2 * (rise + fall)));
       }
     }
   }
-  const trail = new Float32Array(length);
-  for (let first = 0; first < points.length; first++) {
-    if (points[first] === 0) continue;
-    let count = 0;
-    for (let at = first, last = points[at]; points[at] * last > 0; count++) {
-      last = points[at];
-      trail[count] = Math.abs(last);
-      points[at] = 0;
-      at += breadth;
-      if (points[at] * last <= 0) at += points[at - 1] * last > 0 ? -1 : 1;
+  return points;
+}
+
+/** Links neighbouring `points` of the same sign into edges, and zeroes each point that it visits. */
+function traceEdges(points: Float32Array, breadth: number): Edge[] {
+  const edges: Edge[] = [];
+  const positions = new Float32Array(points.length / breadth);
+  for (let startIndex = 0; startIndex < points.length; startIndex++) {
+    if (points[startIndex] === 0) continue;
+    const sign = Math.sign(points[startIndex]);
+    let pointCount = 0;
+    for (let index = startIndex; points[index] * sign > 0; pointCount++) {
+      positions[pointCount] = Math.abs(points[index]);
+      points[index] = 0;
+      index += breadth;
+      if (points[index] * sign <= 0) index += points[index - 1] * sign > 0 ? -1 : 1;
     }
-    if (count >= MIN_LENGTH)
-      edges.push({ start: Math.floor(first / breadth), places: Array.from(trail.subarray(0, count)) });
+    if (pointCount >= MIN_LENGTH) edges.push(Array.from(positions.subarray(0, pointCount)));
   }
   return edges;
 }
 
-/** Splits an edge at its sharpest bends until each part is straight. */
-function straightParts(places: number[]): number[][] {
-  if (places.length < MIN_LENGTH) return [];
-  const slope = (places[places.length - 1] - places[0]) / (places.length - 1);
-  let bow = MAX_BOW;
-  let bend = 0;
-  for (let i = 1; i < places.length; i++) {
-    const stray = Math.abs(places[i] - places[0] - slope * i);
-    if (stray > bow) [bow, bend] = [stray, i];
+/** Splits `edge` at its largest deviations until each segment is straight. */
+function splitIntoSegments(edge: Edge): Edge[] {
+  if (edge.length < MIN_LENGTH) return [];
+  const slope = (edge[edge.length - 1] - edge[0]) / (edge.length - 1);
+  let largestDeviation = MAX_DEVIATION;
+  let splitIndex = 0;
+  for (let index = 1; index < edge.length; index++) {
+    const deviation = Math.abs(edge[index] - edge[0] - slope * index);
+    if (deviation > largestDeviation) [largestDeviation, splitIndex] = [deviation, index];
   }
-  return bend ? [places.slice(0, bend), places.slice(bend + 1)].flatMap(straightParts) : [places];
+  if (splitIndex === 0) return [edge];
+  return [edge.slice(0, splitIndex), edge.slice(splitIndex + 1)].flatMap(splitIntoSegments);
 }
 
 /** By least squares. */
-function slopeOf(places: number[]): number {
-  const count = places.length;
-  return (
-    (12 * places.reduce((total, place, i) => total + place * (i - (count - 1) / 2), 0)) / (count ** 3 - count)
-  );
+function fitSlope(edge: Edge): number {
+  const middleIndex = (edge.length - 1) / 2;
+  const moment = edge.reduce((total, position, index) => total + position * (index - middleIndex), 0);
+  return (12 * moment) / (edge.length ** 3 - edge.length);
 }
 
-export function findLines({ width, height, rgb }: Pixels, photo: Size): Record<'level' | 'upright', Line[]> {
+/** `slopeScale` converts a slope in the preview to a clockwise slope in the photo. */
+const fitLines = (points: Float32Array, breadth: number, slopeScale: number): Line[] =>
+  traceEdges(points, breadth)
+    .flatMap(splitIntoSegments)
+    .map((segment) => ({
+      angle: degrees(Math.atan(fitSlope(segment) * slopeScale)),
+      length: segment.length,
+      offset: (2 * segment[segment.length >> 1]) / breadth - 1,
+    }));
+
+export function findLines(
+  { width, height, rgb }: Pixels,
+  photo: Size,
+): Record<'horizontals' | 'verticals', Line[]> {
   const stretch = photo.height / height / (photo.width / width);
-  const linesOf = (edges: { places: number[] }[], breadth: number, scale: number) =>
-    edges
-      .flatMap(({ places }) => straightParts(places))
-      .map((places) => ({
-        lean: degrees(Math.atan(slopeOf(places) * scale)),
-        length: places.length,
-        offset: (2 * places[places.length >> 1]) / breadth - 1,
-      }));
   return {
-    level: linesOf(traceEdges(rgb, width, height, 3, 3 * width), height, stretch),
-    upright: linesOf(traceEdges(rgb, height, width, 3 * width, 3), width, -1 / stretch),
+    horizontals: fitLines(findEdgePoints(rgb, width, height, 3, 3 * width), height, stretch),
+    verticals: fitLines(findEdgePoints(rgb, height, width, 3 * width, 3), width, -1 / stretch),
   };
 }

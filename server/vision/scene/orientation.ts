@@ -30,10 +30,10 @@ export function computeOrientationHistogram(preview: Pixels, photoSize: Size): F
       if (Math.abs(zScore) < 3) histogram[bin] += height * Math.exp((-zScore * zScore) / 2);
     }
   }
-  const { level: horizontals, upright: verticals } = findLines(preview, photoSize);
-  for (const line of horizontals) addLine(line.lean, line.length, 1, 0);
+  const { horizontals, verticals } = findLines(preview, photoSize);
+  for (const line of horizontals) addLine(line.angle, line.length, 1, 0);
   for (const line of verticals) {
-    addLine(line.lean, line.length, VERTICAL_WEIGHT, PERSPECTIVE_UNCERTAINTY * Math.abs(line.offset));
+    addLine(line.angle, line.length, VERTICAL_WEIGHT, PERSPECTIVE_UNCERTAINTY * Math.abs(line.offset));
   }
   return histogram;
 }

@@ -1,3 +1,5 @@
+import { applyBoxBlur } from '../boxBlur';
+
 /** One value per cell of a square grid, in row-major order. */
 export type SquareGrid = Float32Array;
 
@@ -15,21 +17,8 @@ export function downsampleGrid(grid: SquareGrid): SquareGrid {
   return downsampled;
 }
 
-function blurRowsAndTranspose(grid: SquareGrid, radius: number): SquareGrid {
-  const side = getGridSide(grid);
-  const blurred = new Float32Array(grid.length);
-  for (let row = 0; row < side; row++) {
-    for (let column = 0; column < side; column++) {
-      const start = Math.max(0, column - radius);
-      const end = Math.min(side, column + radius + 1);
-      let total = 0;
-      for (let index = start; index < end; index++) total += grid[row * side + index];
-      blurred[column * side + row] = total / (end - start);
-    }
-  }
-  return blurred;
-}
-
 /** Box filter over the cells up to `radius` away. */
-export const blurGrid = (grid: SquareGrid, radius: number): SquareGrid =>
-  blurRowsAndTranspose(blurRowsAndTranspose(grid, radius), radius);
+export function blurGrid(grid: SquareGrid, radius: number): SquareGrid {
+  const side = getGridSide(grid);
+  return applyBoxBlur(grid, { width: side, height: side }, radius);
+}

@@ -1,3 +1,4 @@
+import { computeLuma } from '../colourSpace';
 import type { Pixels } from '../image';
 
 /** Cells per side. A photo of any aspect ratio is stretched to this square. */
@@ -24,7 +25,7 @@ export function createThumbnail({ width, height, rgb }: Pixels): Thumbnail {
     red[cell] /= pixelCounts[cell];
     green[cell] /= pixelCounts[cell];
     blue[cell] /= pixelCounts[cell];
-    luma[cell] = 0.299 * red[cell] + 0.587 * green[cell] + 0.114 * blue[cell];
+    luma[cell] = computeLuma(red[cell], green[cell], blue[cell]);
   }
   return { red, green, blue, luma };
 }

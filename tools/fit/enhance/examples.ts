@@ -1,8 +1,8 @@
 import { CAST_UNIT, extractCastFeatures } from '../../../server/enhance/castFeatures';
-import { CHANNELS, convertTintToGains, type Tint } from '../../../server/enhance/colour';
 import { extractExposureFeatures } from '../../../server/enhance/exposureFeatures';
 import { createThumbnail, FEATURE_THUMBNAIL_SIDE } from '../../../server/enhance/thumbnail';
 import { mean } from '../../../server/numbers';
+import { CHANNELS, convertTintToGains, type Tint } from '../../../server/vision/colourSpace';
 import type { Image, Pixels } from '../../../server/vision/image';
 import { resampleWindow } from '../../../server/vision/window';
 import type { Random } from '../../../test/scenes/drawing';

@@ -7,6 +7,7 @@ import { blurred, darkened } from '../../../../test/photos';
 import { shareOf } from '../../figures';
 import { listFrontPortraits } from '../../selection';
 import type { Context, Row, Suite } from '../../suite';
+import { hasAnyFlaw, judgeEachPhoto } from '../portrait/judgedPhotos';
 import labels from './labels.json';
 import { selectPhotos } from './photos';
 
@@ -101,10 +102,8 @@ async function evaluateDegradedCopies(context: Context): Promise<Row> {
 
 async function evaluateCleanPortraits(context: Context): Promise<Row> {
   const photos = [...listFrontPortraits(context.data), ...context.data.photos('blink-bursts')];
-  const tiles = await Promise.all(
-    photos.map(async (photo) => (await judgeAsTiles(context, [photo, photo]))[0]),
-  );
-  const outcomes = tiles.map(({ result }) => result.flaws.some((flaw) => BODY_FLAWS.includes(flaw)));
+  const tiles = await judgeEachPhoto(context, photos);
+  const outcomes = tiles.map((tile) => hasAnyFlaw(tile, BODY_FLAWS));
   await context.sheet(
     'false flags',
     tiles.filter((_, index) => outcomes[index]),

@@ -19,6 +19,11 @@ async function judgePair({ engine }: Context, pair: Uint8Array[], caption: strin
   };
 }
 
+type JudgedPair = Awaited<ReturnType<typeof judgePair>>;
+
+const judgePairs = (context: Context, pairs: Uint8Array[][], caption: string) =>
+  Promise.all(pairs.map((pair) => judgePair(context, pair, caption)));
+
 /** Counts `near_duplicate` flags over every pair of photos that differ in the label `groupColumn`. */
 async function countFalseDuplicates(
   context: Context,
@@ -54,8 +59,7 @@ async function countFalseDuplicates(
   };
 }
 
-async function measureRecall(context: Context, source: string, pairs: Uint8Array[][], floor: number) {
-  const runs = await Promise.all(pairs.map((pair) => judgePair(context, pair, source)));
+async function measureRecall(context: Context, source: string, runs: JudgedPair[], floor: number) {
   await context.sheet(
     source,
     runs.flatMap(({ isDuplicate, tiles }) => (isDuplicate ? [] : tiles)),
@@ -68,8 +72,7 @@ async function measureRecall(context: Context, source: string, pairs: Uint8Array
   };
 }
 
-async function measureStability(context: Context, pairs: Uint8Array[][]) {
-  const runs = await Promise.all(pairs.map((pair) => judgePair(context, pair, 'unstable')));
+async function measureStability(context: Context, runs: JudgedPair[]) {
   await context.sheet(
     'unstable',
     runs.flatMap(({ technicalGap, tiles }) => (technicalGap > NOISE_POINTS ? tiles : [])),
@@ -99,6 +102,9 @@ export const DUPLICATES_SUITE: Suite = {
     const burstPairs = ['blink-bursts', 'group-bursts']
       .flatMap(data.series)
       .flatMap((series) => series.slice(1).map(({ jpeg }, index) => [series[index].jpeg, jpeg]));
+    const shiftedRuns = await judgePairs(context, shiftedPairs, 'shifted');
+    const recompressedRuns = await judgePairs(context, recompressedPairs, 'recompressed');
+    const burstRuns = await judgePairs(context, burstPairs, 'burst');
     return [
       await countFalseDuplicates(
         context,
@@ -108,10 +114,10 @@ export const DUPLICATES_SUITE: Suite = {
       ),
       await countFalseDuplicates(context, 'different scenes, nearly black', darkScenes, 'series'),
       await countFalseDuplicates(context, 'different people on one backdrop', studioPortraits, 'person'),
-      await measureRecall(context, 'copies shifted by 2%', shiftedPairs, 0.9),
-      await measureRecall(context, 'recompressed copies', recompressedPairs, 0.9),
-      await measureRecall(context, 'consecutive burst frames', burstPairs, 0.6),
-      await measureStability(context, [...shiftedPairs, ...recompressedPairs]),
+      await measureRecall(context, 'copies shifted by 2%', shiftedRuns, 0.9),
+      await measureRecall(context, 'recompressed copies', recompressedRuns, 0.9),
+      await measureRecall(context, 'consecutive burst frames', burstRuns, 0.6),
+      await measureStability(context, [...shiftedRuns, ...recompressedRuns]),
     ];
   },
 };

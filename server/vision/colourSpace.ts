@@ -7,6 +7,10 @@ export const CHANNELS = [0, 1, 2];
 export const computeLuma = (red: number, green: number, blue: number): number =>
   0.299 * red + 0.587 * green + 0.114 * blue;
 
+/** `computeLuma` in fixed point, rounded to a level, for the pixel that starts at `offset` of `rgb`. */
+export const readLumaLevel = (rgb: Uint8Array, offset: number): number =>
+  (77 * rgb[offset] + 150 * rgb[offset + 1] + 29 * rgb[offset + 2] + 128) >> 8;
+
 /** Projects the logarithms of a colour's channels onto the axes of `Tint`. */
 export const projectTint = (logRed: number, logGreen: number, logBlue: number): Tint => [
   (logRed - logBlue) / Math.SQRT2,
