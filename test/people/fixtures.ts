@@ -2,7 +2,7 @@ import { randomUUID } from 'node:crypto';
 
 import type { PhotoHint } from '@winnow/contract';
 
-import { boxAround } from '../../server/geometry';
+import { boxAround, contains, type Box } from '../../server/geometry';
 import type { HintedPhoto } from '../../server/judge/people/types';
 import type { Face } from '../../server/vision/faces';
 import type { Appearance, Rgb } from '../../server/vision/faces/appearance';
@@ -89,15 +89,22 @@ export const createRow = (count: number, eyesByIndex: Record<number, Eyes> = {},
     createFace({ identity: index, x: 384 + 60 * (index - (count - 1) / 2), width, eyes: eyesByIndex[index] }),
   );
 
-/** A pseudo-random pattern, uncorrelated between scenes. */
-const createSceneLuma = (sceneIndex: number) =>
-  new Float32Array(THUMBNAIL_SIDE ** 2).map(
-    (_, cell) => 128 + 120 * Math.sin((cell + 1) ** 2 * (sceneIndex + 1)),
-  );
+const PHOTO_SIZE = { width: 768, height: 576 };
+
+/** A pseudo-random pattern, uncorrelated between scenes, and inverted inside `changedBox`. */
+const createSceneLuma = (sceneIndex: number, changedBox?: Box) =>
+  new Float32Array(THUMBNAIL_SIDE ** 2).map((_, cell) => {
+    const x = (((cell % THUMBNAIL_SIDE) + 0.5) * PHOTO_SIZE.width) / THUMBNAIL_SIDE;
+    const y = ((Math.floor(cell / THUMBNAIL_SIDE) + 0.5) * PHOTO_SIZE.height) / THUMBNAIL_SIDE;
+    const amplitude = changedBox && contains(changedBox, { x, y }) ? -120 : 120;
+    return 128 + amplitude * Math.sin((cell + 1) ** 2 * (sceneIndex + 1));
+  });
 
 interface PhotoOptions {
   /** Photos with the same index show the same scene. */
   sceneIndex?: number;
+  /** A region whose content differs from that in the scene's other photos. */
+  changedBox?: Box;
   hint?: PhotoHint;
   objects?: DetectedObject[];
   colourVariety?: number;
@@ -109,6 +116,7 @@ export function createPhoto(
   faces: Face[],
   {
     sceneIndex = 0,
+    changedBox,
     hint = { faceCount: null },
     objects = [],
     colourVariety = 0.3,
@@ -119,10 +127,10 @@ export function createPhoto(
   const createTiles = (value: number) => new Float32Array(TILES_PER_SIDE ** 2).fill(value);
   const scene = {
     objects,
-    fingerprint: computeFingerprint(createSceneLuma(sceneIndex)),
+    fingerprint: computeFingerprint(createSceneLuma(sceneIndex, changedBox)),
     colour: { variety: colourVariety },
     exposure: { meanLuma },
     focus: { logBlurRadii: createTiles(logBlurRadius), confidences: createTiles(1) },
   };
-  return { width: 768, height: 576, hash: randomUUID() as string, faces, hint, scene } as HintedPhoto;
+  return { ...PHOTO_SIZE, hash: randomUUID() as string, faces, hint, scene } as HintedPhoto;
 }

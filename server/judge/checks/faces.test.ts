@@ -35,7 +35,8 @@ for (const [condition, options, expectedCauses] of [
 }
 
 for (const [condition, options, expectedCause] of [
-  ['a clear', {}, 'subject_missing'],
+  ['a changed region of a', { changedBox: createRow(3)[0].box }, 'subject_missing'],
+  ['an unchanged region of a', {}, 'eyes_unseen'],
   ['a blurred', { logBlurRadius: 1 }, 'face_soft'],
   ['a dark', { meanLuma: 30 }, 'face_light'],
 ]) {
