@@ -41,12 +41,16 @@ export function shortfalls(photo: Judgement, rival: Judgement): Difference[] {
   const gapOf = (cause: Cause) => gap((other) => other === cause);
   const priority = (cause: Cause) => (CAUSES[cause].flaw ? FLAW_PRIORITY : 1);
 
-  const causes = [...new Set(own.map(({ cause }) => cause))];
+  const wholePictureFaults = WHOLE_PICTURE.filter((cause) => gapOf(cause) >= WHOLE_PICTURE_COST);
+  // Such a fault is also what makes eyes unreadable, so it is named in their place.
+  const causes = [...new Set(own.map(({ cause }) => cause))].filter(
+    (cause) => cause !== 'eyes_unseen' || wholePictureFaults.length === 0,
+  );
   return [...new Set(causes.map((cause) => CAUSES[cause].topic))]
     .flatMap((topic) => {
       const onTopic = (cause: Cause) => CAUSES[cause].topic === topic;
       const cause =
-        WHOLE_PICTURE.find((one) => onTopic(one) && gapOf(one) >= WHOLE_PICTURE_COST) ??
+        wholePictureFaults.find(onTopic) ??
         maxBy(causes.filter(onTopic), (one) => gapOf(one) * priority(one));
       const cost = gap(onTopic);
       return cause && cost >= REAL_COST ? [{ topic, cause, cost }] : [];

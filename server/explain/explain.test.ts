@@ -67,6 +67,19 @@ test('a content requirement that the winner also fails is not given as a reason'
   );
 });
 
+test('a dark photo whose eyes are unreadable loses for being dark', () => {
+  const loser = createJudgement([
+    ['eyes_unseen', 45, 1],
+    ['underexposed', 40],
+  ]);
+  assert.equal(listReasons(createJudgement([]), loser)[1], 'This shot is too dark; #1 is better lit.');
+});
+
+test('unreadable eyes are the reason where the whole picture has no fault', () => {
+  const loser = createJudgement([['eyes_unseen', 45, 1]]);
+  assert.equal(listReasons(createJudgement([]), loser)[1], 'The eyes are easier to see in #1.');
+});
+
 test('a reason says who in the group it is about', () => {
   const getBlinkReason = (...persons) =>
     listReasons(
