@@ -40,6 +40,14 @@ test('one person matches in another scene and other clothes', () => {
   assert.deepEqual(listPersonNumbers([firstDay, secondDay]), [[1], [1]]);
 });
 
+test('an identical head matches although a tone curve has shifted its colours', () => {
+  const darkenedFace = createFace({ clothingLevel: 0.8 });
+  darkenedFace.appearance.skinColour = [0.45, 0.3, 0.25];
+  darkenedFace.appearance.hairColours = [[0.05, 0.05, 0.05]];
+  const photos = [createPhoto([createFace({ clothingLevel: 0.55 })]), createPhoto([darkenedFace])];
+  assert.deepEqual(listPersonNumbers(photos), [[1], [1]]);
+});
+
 test('a profile matches the frontal face by hair, clothing and position', () => {
   const frontal = createFace({ identity: 0, clothingLevel: 0.5 });
   const profile = createFace({ identity: 1, clothingLevel: 0.5, yaw: 60 });

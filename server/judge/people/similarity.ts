@@ -47,6 +47,8 @@ const GRADIENT_DISTANCE_PER_DEGREE = 0.016;
 const POSE_NOISE = 6;
 /** It is also about this much larger between faces without detail. */
 const LOW_DETAIL_GRADIENT_DISTANCE = 0.12;
+/** No two people of the London set are closer than the first, and one face under another tone curve is within the second. */
+const SAME_HEAD_DISTANCE_RANGE = [0.1, 0.06] as const;
 /** Less than a mismatch of clothing takes away, so that position alone never matches two people. */
 const SAME_POSITION_LOG_ODDS = 2.5;
 /** People mostly compare photos of one person. Two faces from groups in different scenes are seldom one person. */
@@ -99,15 +101,13 @@ function compareFaces(first: Face, second: Face, cues: Cues) {
     LOW_DETAIL_GRADIENT_DISTANCE * (1 - detail);
 
   const [appearance, other] = [first.appearance, second.appearance];
+  const gradientDistance = 1 - computeFloat32Dot(appearance.gradients, other.gradients);
   const logOdds =
-    toLogOdds(
-      1 - computeFloat32Dot(appearance.gradients, other.gradients) - expectedGradientDistance,
-      cues.gradients,
-    ) +
+    toLogOdds(gradientDistance - expectedGradientDistance, cues.gradients) +
     toLogOdds(computeProportionDistance(appearance.proportions, other.proportions), cues.proportions) *
       detail +
     toLogOdds(computeColourDistance(appearance.skinColour, other.skinColour), cues.skin);
-  return { logOdds: poseAgreement * focus * logOdds, reliability: poseAgreement * detail };
+  return { logOdds: poseAgreement * focus * logOdds, reliability: poseAgreement * detail, gradientDistance };
 }
 
 const compareHairAndClothing = (first: Appearance, second: Appearance, cues: Cues) =>
@@ -143,5 +143,8 @@ export function computeMatchLogOdds(first: Observation, second: Observation): nu
   // People take turns in one spot and wear uniforms, so these count only where the faces cannot be compared.
   const supportLogOdds =
     SAME_POSITION_LOG_ODDS * computePositionAgreement(first, second) + Math.max(0, colourLogOdds);
-  return logOdds + Math.min(0, colourLogOdds) + (1 - faces.reliability) * supportLogOdds;
+  // A tone curve shifts the relative colours, so a mismatch does not count against a nearly identical head.
+  const sameHeadConfidence = faces.reliability * ramp(faces.gradientDistance, ...SAME_HEAD_DISTANCE_RANGE);
+  const mismatchLogOdds = (1 - sameHeadConfidence) * Math.min(0, colourLogOdds);
+  return logOdds + mismatchLogOdds + (1 - faces.reliability) * supportLogOdds;
 }
