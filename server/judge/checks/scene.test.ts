@@ -97,6 +97,20 @@ describe('exposure', () => {
     assert.ok(getPoints(['overexposed'], createShot({ view: { gain: 1.6 }, exposure }), createShot()) > 15);
   });
 
+  test('a frame with a bright backdrop is not overexposed beside one with deeper shadows', () => {
+    const exposure = { lumaPercentiles: { 1: 30, 10: 110, 50: 225, 90: 235, 99: 245 }, shadowDepth: 0.04 };
+    const darker = createShot({ view: { gain: 0.7 }, exposure: { shadowDepth: 0.16 } });
+    assert.equal(getPoints(['overexposed'], createShot({ exposure }), darker), 0);
+  });
+
+  test('a frame with less green at the same luma is not underexposed', () => {
+    const magenta = createShot({ exposure: { shadowDepth: 0.4 } });
+    magenta.scene.colourGrids = [1.3, 0.83, 1.3].map((gain, channel) =>
+      magenta.scene.colourGrids[channel].map((level) => gain * level),
+    );
+    assert.equal(getPoints(['underexposed'], magenta, createShot()), 0);
+  });
+
   test('a brighter frame that clips is overexposed', () => {
     const exposure = { shadowDepth: 0.1, clippedFraction: 0.3, channelClippedFraction: 0.4 };
     assert.ok(getPoints(['overexposed'], createShot({ view: { gain: 1.6 }, exposure }), createShot()) > 30);
@@ -109,6 +123,16 @@ describe('noise and opinion score', () => {
 
   test('a noisy frame is rough', () => {
     assert.ok(getPoints(['rough'], createNoisyShot(), createShot()) > 40);
+  });
+
+  test('noise on a scene with almost no texture is rough', () => {
+    const [noisy, clean] = [1200, 0].map((noiseEnergy) => ({
+      smooth: { fine: 40 + noiseEnergy, coarse: 120 + noiseEnergy },
+      textured: { fine: 60 + noiseEnergy, coarse: 500 + noiseEnergy },
+    }));
+    assert.ok(
+      getPoints(['rough'], createShot({ detailEnergy: noisy }), createShot({ detailEnergy: clean })) > 40,
+    );
   });
 
   test('a noisy frame does not make a clean one soft', () => {

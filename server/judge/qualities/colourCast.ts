@@ -1,5 +1,5 @@
 import { ramp } from '../../numbers';
-import { computeLogGain } from '../scene/relativeExposure';
+import { computeChannelLogGains } from '../scene/relativeExposure';
 import { listSceneFrames } from '../scene/sameScene';
 import { combineSeverities } from '../scene/severity';
 import type { Check, Shot } from '../shot';
@@ -22,7 +22,7 @@ const MIN_SUNSET_CAST = 0.1;
 function computeCastDifference(shot: Shot, other: Shot): number {
   const difference = shot.scene.colour.cast - other.scene.colour.cast;
   if (difference <= NOISE_DIFFERENCE) return 0;
-  const logGains = [0, 1, 2].map((channel) => computeLogGain(other, shot, channel));
+  const logGains = computeChannelLogGains(other, shot);
   const [minLogGain, maxLogGain] = [Math.min(...logGains), Math.max(...logGains)];
   const isFaded =
     minLogGain > MAX_LOG_GAIN ||

@@ -1,6 +1,11 @@
 import { ramp } from '../../numbers';
+import { computeLuma } from '../../vision/colourSpace';
 import { alignPhotos } from '../scene/alignment';
-import { computeExposureError, computeLogGain, findBestExposedFrame } from '../scene/relativeExposure';
+import {
+  computeChannelLogGains,
+  computeExposureError,
+  findBestExposedFrame,
+} from '../scene/relativeExposure';
 import { combineSeverities } from '../scene/severity';
 import type { Check, Shot } from '../shot';
 
@@ -75,7 +80,9 @@ export const checkExposure: Check = (shot, set) => {
   const errorExcess = computeExposureError(shot) - computeExposureError(reference);
   const relativeSeverity = ramp(errorExcess, MIN_ERROR_EXCESS, SEVERE_ERROR_EXCESS) ** SEVERITY_EXPONENT;
   const alignmentConfidence = ramp(alignPhotos(shot, reference).correlation, ...CORRELATION_RANGE);
-  const difference = alignmentConfidence * computeLogGain(shot, reference);
+  const [redGain, greenGain, blueGain] = computeChannelLogGains(shot, reference);
+  // Weighted like luma, so that a change of white balance does not read as one of exposure.
+  const difference = alignmentConfidence * computeLuma(redGain, greenGain, blueGain);
   const darker =
     relativeSeverity *
     computeNightFactor(shot, reference) *

@@ -15,6 +15,8 @@ const MIN_TEXTURED_RISE = 0.5;
 const MAX_TEXTURED_RISE = 2.5;
 /** In noisy copies, the textured tiles' fine energy grows by less than this power of the smooth tiles' factor. */
 const MAX_GROWTH_EXPONENT = 0.8;
+/** Fine over coarse energy in smooth tiles: 1 for white noise, and below this for all but 0.1% of real textures. */
+const MIN_WHITE_NOISE_RATIO = 0.8;
 
 /**
  * The standard deviation of visible noise that `shot` has and `other` lacks, or 0. Noise adds the same energy at
@@ -26,13 +28,14 @@ export function computeAddedNoise(shot: Shot, other: Shot): number {
   const texturedRise = energy.textured.fine - otherEnergy.textured.fine;
   const computeGrowth = (tiles: 'smooth' | 'textured') =>
     (energy[tiles].fine + 1) / (otherEnergy[tiles].fine + 1);
+  const isWhiteNoise = energy.smooth.fine > MIN_WHITE_NOISE_RATIO * energy.smooth.coarse;
   const isNoise =
     rise > REFRAMING_TOLERANCE * otherEnergy.smooth.fine + NOISE_GAIN * VISIBLE_NOISE ** 2 &&
     energy.smooth.coarse - otherEnergy.smooth.coarse < MAX_SMOOTH_RISE * rise &&
     texturedRise > MIN_TEXTURED_RISE * rise &&
     texturedRise < MAX_TEXTURED_RISE * rise &&
     // Blurring a uniform fine texture also passes the tests above, but changes every tile by the same factor.
-    computeGrowth('textured') < computeGrowth('smooth') ** MAX_GROWTH_EXPONENT;
+    (isWhiteNoise || computeGrowth('textured') < computeGrowth('smooth') ** MAX_GROWTH_EXPONENT);
   // Texture masks noise.
   const visibility = rise / energy.smooth.fine;
   return isNoise ? visibility * Math.sqrt(rise / NOISE_GAIN) : 0;

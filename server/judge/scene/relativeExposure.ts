@@ -1,4 +1,5 @@
 import { maxBy, median, ramp } from '../../numbers';
+import { CHANNELS } from '../../vision/colourSpace';
 import type { Measurements } from '../../vision/measure';
 import { alignPhotos } from './alignment';
 import { listSceneFrames } from './sameScene';
@@ -20,6 +21,10 @@ export function computeLogGain(photo: Measurements, other: Measurements, channel
   return median(logRatios);
 }
 
+/** `computeLogGain` for red, green and blue. */
+export const computeChannelLogGains = (photo: Measurements, other: Measurements): number[] =>
+  CHANNELS.map((channel) => computeLogGain(photo, other, channel));
+
 /** Ordinary photos have a black level below this fraction of their white level. */
 const MAX_BLACK_RATIO = 0.28;
 /** The median luma over the white level: of a bright ordinary photo, and of one with no midtones left. */
@@ -31,7 +36,8 @@ const ERROR_WEIGHTS = {
   crushedShadows: 2,
   clipping: 1.6,
   liftedBlacks: 12,
-  washedOutMidtones: 0.5,
+  // Low, because a white backdrop raises the median as much as overexposure does.
+  washedOutMidtones: 0.25,
 };
 
 /** Comparable only between frames of one scene, because dark or white subjects raise it too. */
