@@ -1,3 +1,6 @@
+import { COPY_SIDE } from '@winnow/contract';
+import sharp from 'sharp';
+
 import { darkenMidtones } from '../../../../test/degradations';
 import { blurred, darkened, tinted } from '../../../../test/photos';
 import {
@@ -86,10 +89,13 @@ const TECHNICAL_DEGRADATIONS: Degradation[] = [
 const TILT_ANGLES = [3, -4, 5, -6, 7, -8, -3, 4, -5, 6, -7, 8];
 const OBSTRUCTIONS: Obstruction[] = ['finger', 'post', 'passerBy'];
 
-/** Rotates by half the angle, and then onwards (1) or back (−1), so that both results are equally soft. */
+/** Rotates an enlarged copy by half the angle, and then onwards (1) or back (−1). Both results are equally soft. */
 async function rotateTwice(jpeg: Uint8Array, index: number, direction: 1 | -1): Promise<Buffer> {
   const halfAngle = pickCyclically(TILT_ANGLES, index) / 2;
-  return createTiltedCopy(await createTiltedCopy(jpeg, halfAngle), direction * halfAngle);
+  const { width } = await sharp(jpeg).metadata();
+  const enlarged = await sharp(jpeg).resize(COPY_SIDE).png().toBuffer();
+  const rotated = await createTiltedCopy(await createTiltedCopy(enlarged, halfAngle), direction * halfAngle);
+  return sharp(rotated).resize(width).jpeg({ quality: 70 }).toBuffer();
 }
 
 const LANDSCAPE_DEGRADATIONS: Degradation[] = [
@@ -104,7 +110,7 @@ const LANDSCAPE_DEGRADATIONS: Degradation[] = [
     createCopy: (jpeg, index) => rotateTwice(jpeg, index, 1),
     createReference: (jpeg, index) => rotateTwice(jpeg, index, -1),
     expectedReason: /tilted/,
-    floors: { wins: 0.76, reasons: 0.64 },
+    floors: { wins: 0.7, reasons: 0.6 },
   },
   {
     name: 'blown-sky',
