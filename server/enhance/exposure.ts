@@ -19,6 +19,8 @@ export interface ExposureCorrection {
 
 /** Slightly above the median of highly rated photos, 115, because underexposed ones are mostly pale interiors. */
 const TARGET_MEAN_LUMA = 124;
+/** Three in four photos that a gamma of 2.2 has darkened are below the first, and nine in ten below the second. */
+const ADEQUATE_MEAN_LUMA_RANGE = [85, 100] as const;
 /** The gain stops before large bright surfaces lose their texture. */
 const MAX_HIGHLIGHT_LEVEL = 215;
 /** The gain stops before any face exceeds the median skin luma of studio portraits. */
@@ -88,8 +90,10 @@ function computeGammaConfidence(
   const nightConfidence = Math.max(ramp(meanLuma, 32, 18), ramp(twilightFraction, 0.2, 0.5));
   // A frame filled with dark skin resembles a darkened one, and without a face its light cannot be measured.
   const skinConfidence = hasFaces ? 0 : ramp(measureColourFraction(rgb, hasSkinHue), 0.6, 0.75);
+  // An undetected face gets no skin protection, so a photo with nearly ordinary brightness is left as it is.
+  const brightConfidence = hasFaces ? 0 : ramp(meanLuma, ...ADEQUATE_MEAN_LUMA_RANGE);
   // An estimate below the start of this ramp is within the network's error.
-  return ramp(logGamma, 0.28, 0.45) * (1 - Math.max(nightConfidence, skinConfidence));
+  return ramp(logGamma, 0.28, 0.45) * (1 - Math.max(nightConfidence, skinConfidence, brightConfidence));
 }
 
 /** Returns the correction for an underexposed photo or for dark midtones. A night scene gets none. */
