@@ -24,7 +24,9 @@ export async function startServer({
     cwd,
     env: { PATH: process.env.PATH, PORT: '0', WORKERS: '1', RATE_LIMIT_PER_MINUTE: '1000000', ...env },
   });
-  process.once('exit', () => child.kill());
+  const killChild = () => child.kill();
+  process.once('exit', killChild);
+  child.once('close', () => process.off('exit', killChild));
   const exited = once(child, 'close').then(([code]): number | null => code);
 
   const output: string[] = [];
