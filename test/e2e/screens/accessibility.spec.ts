@@ -95,6 +95,8 @@ for (const { reducedMotion, isAnimated } of [
 
     test(`a sheet opens ${isAnimated ? 'with' : 'without'} an animation`, async ({ app, page }) => {
       await page.goto('/settings');
+      // The preview's loading message has an animation of its own, until the app replaces it.
+      await app.heading('Settings').waitFor();
       const animations = await page.evaluateHandle(() => {
         const names: string[] = [];
         document.addEventListener('animationstart', (event) => names.push(event.animationName));
@@ -104,7 +106,8 @@ for (const { reducedMotion, isAnimated } of [
       await app.button(/^Appearance/).click();
       await page.getByRole('dialog').waitFor();
 
-      expect(await animations.evaluate((names) => names.length > 0)).toBe(isAnimated);
+      const animationNames = await animations.jsonValue();
+      expect(animationNames.length > 0, `animations: [${animationNames}]`).toBe(isAnimated);
     });
   });
 }
