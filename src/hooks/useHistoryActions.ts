@@ -1,4 +1,4 @@
-import { useCallback } from 'react';
+import { useCallback, useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { confirm, showToast, toastFailure, useAnnounce } from '@/components/ui';
@@ -10,16 +10,15 @@ export function useHistoryActions() {
   const { t } = useTranslation();
   const announce = useAnnounce();
   const { ids, remove, ...history } = useHistory();
-  const showFailure = toastFailure(t('common.notSaved'));
+  const showFailure = useMemo(() => toastFailure(t('common.notSaved')), [t]);
 
   return {
     ids,
 
     /** Keeps its identity between renders, so that the memoized rows can take it as a prop. */
     remove: useCallback(
-      (id: string) =>
-        remove(id).then(() => announce(t('history.deleted')), toastFailure(t('common.notSaved'))),
-      [remove, announce, t],
+      (id: string) => remove(id).then(() => announce(t('history.deleted')), showFailure),
+      [remove, announce, t, showFailure],
     ),
 
     async clear() {

@@ -35,6 +35,5 @@ export async function readRecord(key: RecordKey): Promise<Comparison> {
 export const writeRecord = (key: RecordKey, comparison: Comparison): Promise<void> =>
   AsyncStorage.setItem(keyText(key), encodeRecord(comparison));
 
-export async function removeRecords(keys: RecordKey[]): Promise<void> {
-  if (keys.length > 0) await AsyncStorage.multiRemove(keys.map(keyText));
-}
+export const removeRecords = (keys: RecordKey[]): Promise<void> =>
+  AsyncStorage.multiRemove(keys.map(keyText));
